@@ -1,0 +1,16 @@
+export type Unsubscribe = () => void;
+
+/** A reference to bytes on the phone. Media bytes never pass through JavaScript. */
+export type FileSource =
+  | { kind: 'resource'; assetId: string; resourceId: string; allowsDownload: boolean }
+  /** `path` is relative to the app's directory in the Files app. */
+  | { kind: 'document'; path: string }
+  /** Encoded as UTF-8. */
+  | { kind: 'text'; text: string };
+
+export interface StreamOptions {
+  /** Aborting rejects the operation with `cancelled`. */
+  signal?: AbortSignal;
+  /** Receives the cumulative byte count, at least once a second while bytes flow. */
+  onProgress?: (byteCount: number) => void;
+}
