@@ -17,7 +17,9 @@ import type {
 } from './phone';
 import type { PhotoLibrary, SourceReader } from './photo-library';
 
+export type * from './backup-target';
 export type * from './camera-recorder';
+export type * from './computer-link';
 export type * from './drive-volume';
 export type * from './io';
 export type * from './network';

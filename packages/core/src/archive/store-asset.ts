@@ -1,0 +1,125 @@
+import type { StoredAsset } from '../devices/backup-target';
+import { PortsideError } from '../model/errors';
+import { extractMetadata, sortResources, type AssetMetadata } from '../model/media';
+import { getDirectoryPath, joinPath } from '../support/paths';
+import { settleAll } from '../support/scheduling';
+import type { WorkContext } from '../support/work-context';
+import type { ArchiveIo } from './archive-io';
+import {
+  completePlacements,
+  matchKnownStem,
+  reserveNewStem,
+  type FilePlacement,
+  type PlacementScope,
+} from './asset-placement';
+import { MEDIA_DIRECTORY, TEMPORARY_DIRECTORY } from './layout';
+import type { Manifest } from './manifest';
+import {
+  describeStoredFile,
+  withPreparedFiles,
+  type IncomingFile,
+  type PreparedFile,
+} from './staged-file';
+
+export interface IncomingAsset {
+  installationId: string;
+  assetId: string;
+  metadata: AssetMetadata;
+  /** `YYYY/MM`. Used only when the asset needs a new stem. */
+  month: string;
+  files: IncomingFile[];
+}
+
+/** Renames the files that are not present, once all are verified. Returns the directories to flush. */
+export async function moveIntoPlace(io: ArchiveIo, placements: FilePlacement[]): Promise<string[]> {
+  const absentPlacements = placements.filter((placement) => !placement.isPresent);
+  await settleAll(absentPlacements.map(({ file }) => file.stage()));
+  for (const { file, path } of absentPlacements) {
+    // Loading the snapshot creates the directory.
+    await io.loadSnapshot(getDirectoryPath(path));
+    await file.moveTo(path);
+  }
+  return [TEMPORARY_DIRECTORY, ...placements.map(({ path }) => getDirectoryPath(path))];
+}
+
+async function commitAsset(
+  io: ArchiveIo,
+  asset: IncomingAsset,
+  placements: FilePlacement[],
+): Promise<StoredAsset> {
+  const changedDirectories = await moveIntoPlace(io, placements);
+  const resources = placements.map(({ file, path }) => describeStoredFile(file, path));
+  const { installationId, assetId } = asset;
+  const metadata = extractMetadata(asset.metadata);
+  await io.commit({
+    entry: { kind: 'asset', writtenAt: Date.now(), installationId, assetId, metadata, resources },
+    changedDirectories,
+  });
+  return { resources, isDuplicate: placements.every((placement) => placement.isPresent) };
+}
+
+/** Stems that hold this primary content, the asset's own first. */
+function listKnownPrimaryPaths(manifest: Manifest, asset: IncomingAsset, sha256: string): string[] {
+  const ownPath = manifest.getAssetEntry(asset.installationId, asset.assetId)?.resources[0]?.path;
+  return manifest
+    .findPrimaryPaths(sha256)
+    .sort((left, right) => Number(right === ownPath) - Number(left === ownPath));
+}
+
+async function placeAsset(
+  scope: PlacementScope,
+  asset: IncomingAsset,
+  primary: PreparedFile,
+  files: PreparedFile[],
+): Promise<StoredAsset> {
+  const { io, manifest } = scope;
+  const changedPaths: string[] = [];
+
+  async function commitUnderUsableStem(): Promise<StoredAsset> {
+    for (const primaryPath of listKnownPrimaryPaths(manifest, asset, primary.digest.sha256)) {
+      const match = await matchKnownStem(scope, primaryPath, files);
+      if (match.isUsable)
+        return commitAsset(io, asset, await completePlacements(scope, match, files));
+      changedPaths.push(...match.changedPaths);
+    }
+    const stem = await reserveNewStem(scope, joinPath(MEDIA_DIRECTORY, asset.month), primary);
+    try {
+      return await commitAsset(io, asset, await completePlacements(scope, stem, files));
+    } finally {
+      io.reservedStems.delete(stem.stemKey);
+    }
+  }
+
+  const storedAsset = await commitUnderUsableStem();
+  // A changed file may be the user's own edit. It stays on the drive, but is no longer a backup.
+  const paths = changedPaths.filter((path) => manifest.getEntriesForPath(path).length === 0);
+  if (paths.length > 0) {
+    await io.commit({
+      entry: { kind: 'removal', writtenAt: Date.now(), paths },
+      changedDirectories: [],
+    });
+  }
+  return storedAsset;
+}
+
+export async function storeAsset(
+  io: ArchiveIo,
+  asset: IncomingAsset,
+  context: WorkContext,
+): Promise<StoredAsset> {
+  const manifest = await io.loadManifest();
+  const files = sortResources(asset.files);
+  const isDuplicateCandidate =
+    manifest.getAssetEntry(asset.installationId, asset.assetId) !== undefined ||
+    manifest.hasSimilarPrimary(files[0]?.filename ?? '', files[0]?.byteSize ?? -1);
+
+  return withPreparedFiles(io, { files, isDuplicateCandidate, context }, (preparedFiles) => {
+    const [primary] = preparedFiles;
+    if (!primary)
+      throw new PortsideError('sourceMissing', `asset ${asset.assetId} has no resource`);
+    // Identical assets are placed one after another, so that the second finds the first.
+    return io.runPlacement(primary.digest.sha256, async () =>
+      placeAsset({ io, manifest: await io.loadManifest(), context }, asset, primary, preparedFiles),
+    );
+  });
+}

@@ -1,0 +1,45 @@
+const TIME_SLICE_MS = 12;
+const CLOCK_CHECK_INTERVAL = 64;
+
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Visits every item, yielding to the event loop so that a long loop never blocks the UI. */
+export async function forEachSliced<Item>(
+  items: Iterable<Item>,
+  visit: (item: Item) => void,
+): Promise<void> {
+  let sliceStart = Date.now();
+  let visitCount = 0;
+  for (const item of items) {
+    visit(item);
+    visitCount += 1;
+    if (visitCount % CLOCK_CHECK_INTERVAL === 0 && Date.now() - sliceStart >= TIME_SLICE_MS) {
+      await yieldToEventLoop();
+      sliceStart = Date.now();
+    }
+  }
+}
+
+/** Like `Promise.all`, but rejects only after every operation has settled. */
+export async function settleAll<Result>(operations: Promise<Result>[]): Promise<Result[]> {
+  await Promise.allSettled(operations);
+  return Promise.all(operations);
+}
+
+/** Shares one result for each key. A rejection is not cached, so the next call tries again. */
+export function getOrLoad<Key, Value>(
+  cache: Map<Key, Promise<Value>>,
+  key: Key,
+  load: () => Promise<Value>,
+): Promise<Value> {
+  const cached = cache.get(key);
+  if (cached) return cached;
+  const loading = load().catch((error: unknown) => {
+    if (cache.get(key) === loading) cache.delete(key);
+    throw error;
+  });
+  cache.set(key, loading);
+  return loading;
+}
