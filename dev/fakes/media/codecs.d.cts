@@ -1,0 +1,3 @@
+import type sharp from 'sharp';
+
+export function loadSharp(): typeof sharp;

@@ -1,0 +1,43 @@
+import { PortsideError, type ErrorCode } from '@portside/core';
+
+const ERROR_CODES_BY_ERRNO: Record<string, ErrorCode> = {
+  ENOENT: 'notFound',
+  ENOTDIR: 'notFound',
+  EEXIST: 'alreadyExists',
+  ELOOP: 'invalidPath',
+  ENAMETOOLONG: 'invalidPath',
+  EILSEQ: 'invalidPath',
+  ENOSPC: 'diskFull',
+  EDQUOT: 'diskFull',
+  EROFS: 'readOnly',
+  EACCES: 'permissionDenied',
+  EPERM: 'permissionDenied',
+  EFBIG: 'fileTooLarge',
+};
+
+/** Returns the errno name of an error from `node:fs`, such as `ENOENT`. */
+export function getSystemErrorCode(error: unknown): string {
+  return typeof error === 'object' && error !== null && 'code' in error ? String(error.code) : '';
+}
+
+export function toPortsideError(error: unknown): PortsideError {
+  if (error instanceof PortsideError) return error;
+  const code = ERROR_CODES_BY_ERRNO[getSystemErrorCode(error)] ?? 'ioError';
+  return new PortsideError(code, String(error), { cause: error });
+}
+
+/** Resolves to undefined when `operation` rejects because its file does not exist. */
+export async function catchMissing<Result>(
+  operation: Promise<Result>,
+): Promise<Result | undefined> {
+  try {
+    return await operation;
+  } catch (error) {
+    if (getSystemErrorCode(error) === 'ENOENT') return undefined;
+    throw error;
+  }
+}
+
+export function assertNotAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new PortsideError('cancelled', 'signal is aborted');
+}

@@ -1,0 +1,98 @@
+import { constants, lstatSync, renameSync } from 'node:fs';
+import { lstat, open, readdir, stat, type FileHandle } from 'node:fs/promises';
+import { join } from 'node:path';
+import {
+  PortsideError,
+  type DirectoryEntry,
+  type FileDigest,
+  type StreamOptions,
+  type WriteOptions,
+} from '@portside/core';
+import type { ByteReader } from './byte-reader';
+import { catchMissing } from './errors';
+import { streamBytes } from './stream-bytes';
+
+const { O_APPEND, O_CREAT, O_DIRECT, O_NOFOLLOW, O_RDONLY, O_WRONLY } = constants;
+
+async function withFile<Result>(
+  filePath: string,
+  flags: string | number,
+  operation: (file: FileHandle) => Promise<Result>,
+): Promise<Result> {
+  const file = await open(filePath, flags);
+  try {
+    return await operation(file);
+  } finally {
+    await file.close();
+  }
+}
+
+export async function listEntries(directory: string): Promise<DirectoryEntry[]> {
+  const entries = await Promise.all(
+    (await readdir(directory)).map(async (name) => {
+      const stats = await catchMissing(lstat(join(directory, name)));
+      if (!stats?.isFile() && !stats?.isDirectory()) return [];
+      const isDirectory = stats.isDirectory();
+      const byteSize = isDirectory ? 0 : stats.size;
+      return [{ name, isDirectory, byteSize, modifiedAt: Math.round(stats.mtimeMs) }];
+    }),
+  );
+  return entries.flat();
+}
+
+export function appendAndFlush(filePath: string, text: string): Promise<void> {
+  // O_NOFOLLOW: creating a file through a dangling link could leave the root.
+  return withFile(filePath, O_WRONLY | O_APPEND | O_CREAT | O_NOFOLLOW, async (file) => {
+    await file.writeFile(text);
+    await file.sync();
+  });
+}
+
+export function writeNewFile(
+  reader: ByteReader,
+  filePath: string,
+  options: WriteOptions,
+): Promise<FileDigest> {
+  return withFile(filePath, 'wx', async (file) => {
+    const digest = await streamBytes(reader, options, async (chunk) => {
+      for (let offset = 0; offset < chunk.length;) {
+        offset += (await file.write(chunk, offset)).bytesWritten;
+      }
+    });
+    const modifiedAt = new Date(options.modifiedAt);
+    await file.utimes(modifiedAt, modifiedAt);
+    return digest;
+  });
+}
+
+export async function flushPath(absolutePath: string): Promise<void> {
+  if (process.platform !== 'win32') return withFile(absolutePath, 'r', (file) => file.sync());
+  // Windows flushes only files that are open for writing. NTFS journals directory entries itself.
+  if ((await stat(absolutePath)).isFile())
+    await withFile(absolutePath, 'r+', (file) => file.sync());
+}
+
+/** Node defines `O_DIRECT` on Linux only; elsewhere the system may answer from its cache. */
+export function hashUncached(filePath: string, options?: StreamOptions): Promise<FileDigest> {
+  return withFile(filePath, O_RDONLY | O_DIRECT, (file) => {
+    let isAtEnd = false;
+    const read = async (buffer: Uint8Array) => {
+      if (isAtEnd) return 0;
+      const { bytesRead } = await file.read(buffer, 0, buffer.length, null);
+      isAtEnd = bytesRead < buffer.length;
+      return bytesRead;
+    };
+    return streamBytes({ read, async close() {} }, options);
+  });
+}
+
+/**
+ * exFAT has no hard links, and Node has no exclusive rename. The check and the rename are
+ * synchronous, so that no other rename in this process can run between them.
+ */
+export function renameExclusively(sourcePath: string, targetPath: string): void {
+  if (lstatSync(targetPath, { throwIfNoEntry: false })) {
+    throw new PortsideError('alreadyExists', `targetPath exists: ${targetPath}`);
+  }
+  renameSync(sourcePath, targetPath);
+}
