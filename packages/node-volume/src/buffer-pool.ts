@@ -1,4 +1,5 @@
-export const CHUNK_BYTES = 1_048_576;
+const CHUNK_BYTES = 2 * 1_048_576;
+const CHUNKS_PER_SLAB = 8;
 const WASM_PAGE_BYTES = 65_536;
 
 declare const WebAssembly: {
@@ -9,15 +10,19 @@ declare const WebAssembly: {
 
 const idleBuffers: Uint8Array[] = [];
 
-/** Returns a page-aligned buffer, as `O_DIRECT` requires. Only WebAssembly memory is aligned. */
+/**
+ * Returns a buffer that worker threads share, page-aligned as `O_DIRECT` requires. WebAssembly
+ * memory is the only aligned allocation in Node.
+ */
 export function acquireBuffer(): Uint8Array {
-  const pageCount = CHUNK_BYTES / WASM_PAGE_BYTES;
-  return (
-    idleBuffers.pop() ??
-    new Uint8Array(
-      new WebAssembly.Memory({ initial: pageCount, maximum: pageCount, shared: true }).buffer,
-    )
-  );
+  const idleBuffer = idleBuffers.pop();
+  if (idleBuffer) return idleBuffer;
+  const pageCount = (CHUNKS_PER_SLAB * CHUNK_BYTES) / WASM_PAGE_BYTES;
+  const slab = new WebAssembly.Memory({ initial: pageCount, maximum: pageCount, shared: true });
+  for (let index = 0; index < CHUNKS_PER_SLAB; index += 1) {
+    idleBuffers.push(new Uint8Array(slab.buffer, index * CHUNK_BYTES, CHUNK_BYTES));
+  }
+  return acquireBuffer();
 }
 
 export function releaseBuffer(buffer: Uint8Array): void {

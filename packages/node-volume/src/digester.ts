@@ -1,32 +1,50 @@
-import { createHash, type Hash } from 'node:crypto';
+import { MessageChannel } from 'node:worker_threads';
 import { CONTENT_HASH_PREFIX_BYTES, type FileDigest } from '@portside/core';
+import { runHashWorker } from './hash-pool.cjs';
+import { createHashState, type Digester } from './hash-state.cjs';
 
-export interface Digester {
-  update(chunk: Uint8Array): void;
-  /** Returns the digest of the bytes so far. More chunks may follow. */
-  getDigest(): FileDigest;
+export type { Digester };
+
+export interface AsyncDigester {
+  /** Chunks are hashed in call order. `chunk` must not change until this resolves. */
+  update(chunk: Uint8Array): Promise<void>;
+  /** Must be called, after a failure too, once every `update` has settled. */
+  finish(): Promise<FileDigest>;
 }
 
-/** Hashes each byte once: `contentHash` continues from the hash state at the end of the prefix. */
+/** Hashes on the calling thread. */
 export function createDigester(): Digester {
-  const hash = createHash('sha256');
-  let prefixHash: Hash | undefined;
-  let byteSize = 0;
+  return createHashState(CONTENT_HASH_PREFIX_BYTES);
+}
+
+export function createInlineDigester(): AsyncDigester {
+  const digester = createDigester();
   return {
-    update(chunk) {
-      const prefixByteCount = CONTENT_HASH_PREFIX_BYTES - byteSize;
-      byteSize += chunk.length;
-      if (prefixHash || chunk.length <= prefixByteCount) {
-        hash.update(chunk);
-        return;
-      }
-      prefixHash = hash.update(chunk.subarray(0, prefixByteCount)).copy();
-      hash.update(chunk.subarray(prefixByteCount));
+    update: async (chunk) => digester.update(chunk),
+    finish: async () => digester.getDigest(),
+  };
+}
+
+/** Hashes on a worker thread. A chunk in shared memory is not copied. */
+export function createThreadedDigester(): AsyncDigester {
+  const { port1: port, port2: workerPort } = new MessageChannel();
+  const pendingUpdates: { resolve: () => void; reject: (error: unknown) => void }[] = [];
+  const digest = runHashWorker(workerPort, CONTENT_HASH_PREFIX_BYTES);
+  let hasFailed = false;
+  digest.catch((error: unknown) => {
+    hasFailed = true;
+    for (const update of pendingUpdates) update.reject(error);
+  });
+  port.on('message', () => pendingUpdates.shift()?.resolve());
+  return {
+    async update(chunk) {
+      if (hasFailed) await digest;
+      port.postMessage(chunk);
+      return new Promise((resolve, reject) => pendingUpdates.push({ resolve, reject }));
     },
-    getDigest: () => ({
-      byteSize,
-      contentHash: (prefixHash ?? hash).copy().update(String(byteSize)).digest('hex'),
-      sha256: hash.copy().digest('hex'),
-    }),
+    finish() {
+      port.close();
+      return digest;
+    },
   };
 }

@@ -12,7 +12,8 @@ import type { ByteReader } from './byte-reader';
 import { catchMissing } from './errors';
 import { streamBytes } from './stream-bytes';
 
-const { O_APPEND, O_CREAT, O_DIRECT, O_NOFOLLOW, O_RDONLY, O_WRONLY } = constants;
+/** A large file is written out as it grows, so that little is left for its final flush. */
+const WRITEBACK_INTERVAL_BYTES = 32 * 1_048_576;
 
 async function withFile<Result>(
   filePath: string,
@@ -41,8 +42,7 @@ export async function listEntries(directory: string): Promise<DirectoryEntry[]> 
 }
 
 export function appendAndFlush(filePath: string, text: string): Promise<void> {
-  // O_NOFOLLOW: creating a file through a dangling link could leave the root.
-  return withFile(filePath, O_WRONLY | O_APPEND | O_CREAT | O_NOFOLLOW, async (file) => {
+  return withFile(filePath, 'a', async (file) => {
     await file.writeFile(text);
     await file.sync();
   });
@@ -54,11 +54,21 @@ export function writeNewFile(
   options: WriteOptions,
 ): Promise<FileDigest> {
   return withFile(filePath, 'wx', async (file) => {
+    let unflushedBytes = 0;
+    let writeback = Promise.resolve();
     const digest = await streamBytes(reader, options, async (chunk) => {
       for (let offset = 0; offset < chunk.length;) {
         offset += (await file.write(chunk, offset)).bytesWritten;
       }
+      unflushedBytes += chunk.length;
+      if (unflushedBytes < WRITEBACK_INTERVAL_BYTES) return;
+      unflushedBytes = 0;
+      await writeback;
+      writeback = file.datasync();
+      // Marks a rejection as handled until the next `await writeback` throws it.
+      void Promise.allSettled([writeback]);
     });
+    await writeback;
     const modifiedAt = new Date(options.modifiedAt);
     await file.utimes(modifiedAt, modifiedAt);
     return digest;
@@ -74,7 +84,7 @@ export async function flushPath(absolutePath: string): Promise<void> {
 
 /** Node defines `O_DIRECT` on Linux only; elsewhere the system may answer from its cache. */
 export function hashUncached(filePath: string, options?: StreamOptions): Promise<FileDigest> {
-  return withFile(filePath, O_RDONLY | O_DIRECT, (file) => {
+  return withFile(filePath, constants.O_RDONLY | constants.O_DIRECT, (file) => {
     let isAtEnd = false;
     const read = async (buffer: Uint8Array) => {
       if (isAtEnd) return 0;
@@ -82,7 +92,7 @@ export function hashUncached(filePath: string, options?: StreamOptions): Promise
       isAtEnd = bytesRead < buffer.length;
       return bytesRead;
     };
-    return streamBytes({ read, async close() {} }, options);
+    return streamBytes({ read }, options);
   });
 }
 

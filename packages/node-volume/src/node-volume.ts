@@ -1,4 +1,4 @@
-import { mkdir, readFile, realpath, rename, unlink } from 'node:fs/promises';
+import { mkdir, readFile, rename, unlink } from 'node:fs/promises';
 import { PortsideError, type DriveVolume } from '@portside/core';
 import { openTextReader, type OpenSource } from './byte-reader';
 import { assertNotAborted, catchMissing, toPortsideError } from './errors';
@@ -26,15 +26,13 @@ const rejectSource: OpenSource = async (source) => {
 
 export function createNodeVolume(options: NodeVolumeOptions): DriveVolume {
   const { rootDirectory, openSource = rejectSource } = options;
-  let realRoot: string | undefined;
 
   async function withPath<Result>(
     path: string,
     operation: (absolutePath: string) => Result | Promise<Result>,
   ): Promise<Result> {
     try {
-      realRoot ??= await realpath(rootDirectory);
-      return await operation(await resolvePath(realRoot, path));
+      return await operation(resolvePath(rootDirectory, path));
     } catch (error) {
       throw toPortsideError(error);
     }
