@@ -3,6 +3,7 @@ const preset = require('react-native/jest-preset');
 const sharedConfig = {
   ...preset,
   transform: {
+    '\\.png$': require.resolve('react-native/jest/assetFileTransformer'),
     '\\.(js|mjs|ts|tsx)$': [
       'babel-jest',
       { configFile: require.resolve('./apps/mobile/babel.config.js') },
@@ -10,7 +11,7 @@ const sharedConfig = {
   },
   // These packages publish JSX, Flow or ES modules only.
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native|react-native|@react-navigation|@shopify/flash-list|lucide-react-native|p-[a-z]+/|yocto-queue))',
+    'node_modules/(?!(@react-native|react-native|@react-navigation|@shopify/flash-list|lucide-react-native|p-[a-z]+/|uuid|yocto-queue))',
   ],
   setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/apps/mobile/jest.setup.js'],

@@ -1,3 +1,4 @@
+export * from './illustration';
 export * from './metrics';
 export * from './themes';
 export * from './typography';

@@ -34,6 +34,8 @@ export const sizes = {
   progressTrack: 8,
   storageTrack: 12,
   legendDot: 8,
+  toggle: { width: 50, height: 30 },
+  illustration: 168,
   ring: 112,
   ringStroke: 10,
   dialogMaxWidth: 336,
@@ -46,6 +48,6 @@ export const sizes = {
   tileRadiusRatio: 0.3,
 } as const;
 
-export const opacities = { pressed: 0.65, disabled: 0.45 } as const;
+export const opacities = { pressed: 0.65, disabled: 0.55, pageGradient: 0.7 } as const;
 
 export const durationsMs = { short: 180, medium: 260, long: 600 } as const;

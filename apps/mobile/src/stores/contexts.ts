@@ -1,0 +1,20 @@
+import type { Engine, Services } from '@portside/core';
+import { createContext } from 'react';
+import type { Views } from '../views';
+import { useRequiredContext } from './use-required-context';
+
+export const ServicesContext = createContext<Services | null>(null);
+export const ViewsContext = createContext<Views | null>(null);
+export const EngineContext = createContext<Engine | null>(null);
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}
+
+export function useViews(): Views {
+  return useRequiredContext(ViewsContext, 'ViewsContext');
+}
+
+export function useEngine(): Engine {
+  return useRequiredContext(EngineContext, 'EngineContext');
+}
