@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, open, readFile, rename, truncate, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
@@ -14,10 +14,8 @@ const CACHE_DIRECTORY = fileURLToPath(
 /** The scenes that `clips/` holds a video of. */
 export const CLIP_SCENE_INDEXES = [11, 0, 4, 3, 2];
 
-const MAX_CLIP_BYTES = 150_000;
-const MAX_POSTER_BYTES = 100_000;
-/** In a demo video, this is followed by the poster's length (32 bits, big-endian) and its JPEG. */
-const POSTER_MARKER = Buffer.from('portside-poster');
+// A box size of 0 means that the box extends to the end of the file.
+const FREE_BOX_HEADER = Buffer.from('\0\0\0\0free');
 
 export function getClipPath(sceneIndex: number): string {
   return fileURLToPath(new URL(`clips/scene-${sceneIndex}.mp4`, import.meta.url));
@@ -51,37 +49,12 @@ export async function writePaddedFile(
   if (byteSize > bytes.length) await truncate(filePath, byteSize);
 }
 
-/** Writes a playable clip that ends in a `free` box, which holds its poster and the padding. */
+/** Writes a playable clip, padded with a `free` box. Its cover image is its first frame. */
 export async function writeVideoFile(
   filePath: string,
   clipIndex: number,
   byteSize: number,
 ): Promise<void> {
-  const sceneIndex = getCyclic(CLIP_SCENE_INDEXES, clipIndex);
-  const clip = await readFile(getClipPath(sceneIndex));
-  const poster = await sharp(await renderScene(sceneIndex))
-    .resize(640)
-    .jpeg()
-    .toBuffer();
-  const posterLength = Buffer.alloc(4);
-  posterLength.writeUInt32BE(poster.length);
-  // A box size of 0 means that the box extends to the end of the file.
-  const boxHeader = Buffer.from('\0\0\0\0free');
-  await writePaddedFile(
-    filePath,
-    Buffer.concat([clip, boxHeader, POSTER_MARKER, posterLength, poster]),
-    byteSize,
-  );
-}
-
-/** Resolves to the JPEG that `writeVideoFile` embedded, or to null for any other file. */
-export async function readVideoPoster(filePath: string): Promise<Buffer | null> {
-  const file = await open(filePath);
-  const { buffer } = await file
-    .read(Buffer.alloc(MAX_CLIP_BYTES + MAX_POSTER_BYTES))
-    .finally(() => file.close());
-  const markerOffset = buffer.indexOf(POSTER_MARKER);
-  if (markerOffset === -1) return null;
-  const posterOffset = markerOffset + POSTER_MARKER.length + 4;
-  return buffer.subarray(posterOffset, posterOffset + buffer.readUInt32BE(posterOffset - 4));
+  const clip = await readFile(getClipPath(getCyclic(CLIP_SCENE_INDEXES, clipIndex)));
+  await writePaddedFile(filePath, Buffer.concat([clip, FREE_BOX_HEADER]), byteSize);
 }

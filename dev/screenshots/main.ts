@@ -1,0 +1,95 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { Command, InvalidArgumentError, Option } from 'commander';
+import { chromium } from 'playwright-core';
+import { PHONE_SIZE_NAMES, type PhoneSizeName } from '../web/phone-sizes';
+import { loadScenarios } from '../web/scenario-kit/load-scenarios';
+import { buildClient, serveBuiltClient } from '../web/server/client-handlers';
+import { createSimulator } from '../web/server/simulator';
+import { startWebServer } from '../web/server/web-server';
+import { captureScenario, type ColorScheme } from './capture-scenario';
+import { getChromiumOptions } from './chromium';
+
+const COLOR_SCHEMES: ColorScheme[] = ['light', 'dark'];
+
+interface Options {
+  filter: string;
+  scheme?: ColorScheme;
+  size?: PhoneSizeName;
+  textScale: number;
+  outputDirectory: string;
+}
+
+function parseTextScale(value: string): number {
+  const textScale = Number(value);
+  if (textScale >= 0.5 && textScale <= 4) return textScale;
+  throw new InvalidArgumentError('Expected a number from 0.5 to 4.');
+}
+
+/** Resolves to the number of scenarios with a problem. */
+async function captureScenarios(options: Options, temporaryDirectory: string): Promise<number> {
+  const scenarios = await loadScenarios(options.filter);
+  if (scenarios.size === 0) throw new Error(`no scenario name contains "${options.filter}"`);
+
+  const clientDirectory = path.join(temporaryDirectory, 'client');
+  await buildClient(clientDirectory, options.textScale);
+  const simulator = createSimulator();
+  const browser = await chromium.launch(getChromiumOptions());
+  const server = await startWebServer({
+    port: 0,
+    simulator,
+    directories: { stateDirectory: temporaryDirectory },
+    createClientHandler: serveBuiltClient(clientDirectory),
+  });
+  const schemes = options.scheme ? [options.scheme] : COLOR_SCHEMES;
+  const sizeNames = options.size ? [options.size] : PHONE_SIZE_NAMES;
+  const captureOptions = {
+    ...options,
+    browser,
+    simulator,
+    serverUrl: server.url,
+    schemes,
+    sizeNames,
+  };
+
+  let failedCount = 0;
+  try {
+    for (const [name, scenario] of scenarios) {
+      const problems = await captureScenario(name, scenario, captureOptions);
+      console.log(
+        [`${problems.length === 0 ? 'ok  ' : 'FAIL'} ${name}`, ...problems].join('\n       '),
+      );
+      if (problems.length > 0) failedCount++;
+    }
+  } finally {
+    await Promise.all([browser.close(), server.close()]);
+  }
+  console.log(
+    `${scenarios.size - failedCount} of ${scenarios.size} passed. Images are in ${options.outputDirectory}`,
+  );
+  return failedCount;
+}
+
+const options = new Command('npm run screenshots --')
+  .description(
+    'Captures the scenarios in dev/web/scenarios, and checks labels, contrast and touch targets.',
+  )
+  .option('--filter <text>', 'only scenarios whose name contains this', '')
+  .addOption(new Option('--scheme <scheme>', 'only this appearance').choices(COLOR_SCHEMES))
+  .addOption(new Option('--size <size>', 'only this phone size').choices(PHONE_SIZE_NAMES))
+  .option('--text-scale <factor>', 'system text size; 2 is 200%', parseTextScale, 1)
+  .option('--output-directory <directory>', 'where images are written', 'screenshots')
+  .parse()
+  .opts<Options>();
+
+const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'portside-screenshots-'));
+try {
+  process.exitCode = (await captureScenarios(options, temporaryDirectory)) === 0 ? 0 : 1;
+} catch (error) {
+  console.error(`error: ${(error as Error).message}`);
+  process.exitCode = 1;
+}
+await rm(temporaryDirectory, { recursive: true, force: true });
+// A scenario may have left a timer or a held operation behind.
+process.exit();

@@ -1,0 +1,3 @@
+export { repeatLibrary } from './repeat-library';
+export type { Scenario, ScenarioContext, Step } from './scenario';
+export * from './steps';
