@@ -9,18 +9,17 @@ import {
   type WriteOptions,
 } from '@portside/core';
 import type { ByteReader } from './byte-reader';
-import { catchMissing } from './errors';
+import { catchMissing, getSystemErrorCode } from './errors';
 import { streamBytes } from './stream-bytes';
 
 /** A large file is written out as it grows, so that little is left for its final flush. */
 const WRITEBACK_INTERVAL_BYTES = 32 * 1_048_576;
 
 async function withFile<Result>(
-  filePath: string,
-  flags: string | number,
+  opening: Promise<FileHandle>,
   operation: (file: FileHandle) => Promise<Result>,
 ): Promise<Result> {
-  const file = await open(filePath, flags);
+  const file = await opening;
   try {
     return await operation(file);
   } finally {
@@ -42,7 +41,7 @@ export async function listEntries(directory: string): Promise<DirectoryEntry[]> 
 }
 
 export function appendAndFlush(filePath: string, text: string): Promise<void> {
-  return withFile(filePath, 'a', async (file) => {
+  return withFile(open(filePath, 'a'), async (file) => {
     await file.writeFile(text);
     await file.sync();
   });
@@ -53,7 +52,7 @@ export function writeNewFile(
   filePath: string,
   options: WriteOptions,
 ): Promise<FileDigest> {
-  return withFile(filePath, 'wx', async (file) => {
+  return withFile(open(filePath, 'wx'), async (file) => {
     let unflushedBytes = 0;
     let writeback = Promise.resolve();
     const digest = await streamBytes(reader, options, async (chunk) => {
@@ -76,15 +75,27 @@ export function writeNewFile(
 }
 
 export async function flushPath(absolutePath: string): Promise<void> {
-  if (process.platform !== 'win32') return withFile(absolutePath, 'r', (file) => file.sync());
+  if (process.platform !== 'win32') return withFile(open(absolutePath, 'r'), (file) => file.sync());
   // Windows flushes only files that are open for writing. NTFS journals directory entries itself.
   if ((await stat(absolutePath)).isFile())
-    await withFile(absolutePath, 'r+', (file) => file.sync());
+    await withFile(open(absolutePath, 'r+'), (file) => file.sync());
 }
 
-/** Node defines `O_DIRECT` on Linux only; elsewhere the system may answer from its cache. */
+/**
+ * Node defines `O_DIRECT` on Linux only, and a filesystem with no direct I/O (tmpfs, some FUSE and
+ * network mounts) refuses it with EINVAL. There the system may answer from its cache.
+ */
+async function openUncached(filePath: string): Promise<FileHandle> {
+  try {
+    return await open(filePath, constants.O_RDONLY | constants.O_DIRECT);
+  } catch (error) {
+    if (getSystemErrorCode(error) === 'EINVAL') return open(filePath, 'r');
+    throw error;
+  }
+}
+
 export function hashUncached(filePath: string, options?: StreamOptions): Promise<FileDigest> {
-  return withFile(filePath, constants.O_RDONLY | constants.O_DIRECT, (file) => {
+  return withFile(openUncached(filePath), (file) => {
     let isAtEnd = false;
     const read = async (buffer: Uint8Array) => {
       if (isAtEnd) return 0;
