@@ -190,6 +190,7 @@ export function describeDriveVolume(implementation: VolumeImplementation, filesy
       await expectCode(volume.removeFile('link/source'), 'invalidPath');
       await expectCode(volume.createDirectory('link/a/b'), 'invalidPath');
       await expectCode(volume.appendText('dangling', 'text'), 'invalidPath');
+      await expectCode(writeText('dangling', 'text'), 'alreadyExists');
       expect(await volume.listDirectory('')).toEqual([]);
       expect(fs.readdirSync(documentsDirectory)).toEqual(['source']);
     });

@@ -10,7 +10,7 @@ import {
   renameExclusively,
   writeNewFile,
 } from './file-operations';
-import { resolvePath } from './resolve-path';
+import { resolvePath, type PathAccess } from './resolve-path';
 import { getVolumeInfo } from './volume-info';
 
 export interface NodeVolumeOptions {
@@ -27,28 +27,29 @@ const rejectSource: OpenSource = async (source) => {
 export function createNodeVolume(options: NodeVolumeOptions): DriveVolume {
   const { rootDirectory, openSource = rejectSource } = options;
 
-  async function withPath<Result>(
-    path: string,
-    operation: (absolutePath: string) => Result | Promise<Result>,
-  ): Promise<Result> {
-    try {
-      return await operation(resolvePath(rootDirectory, path));
-    } catch (error) {
-      throw toPortsideError(error);
-    }
-  }
+  const createRunner =
+    (access: PathAccess) =>
+    async <Result>(path: string, operation: (absolutePath: string) => Result | Promise<Result>) => {
+      try {
+        return await operation(resolvePath(rootDirectory, path, access));
+      } catch (error) {
+        throw toPortsideError(error);
+      }
+    };
+  const withContent = createRunner('content');
+  const withEntry = createRunner('entry');
 
   return {
-    getInfo: () => withPath('', getVolumeInfo),
-    listDirectory: (path) => withPath(path, listEntries),
+    getInfo: () => withContent('', getVolumeInfo),
+    listDirectory: (path) => withContent(path, listEntries),
     createDirectory: (path) =>
-      withPath(path, async (directory) => {
+      withContent(path, async (directory) => {
         await mkdir(directory, { recursive: true });
       }),
-    readText: (path) => withPath(path, (filePath) => readFile(filePath, 'utf8')),
-    appendText: (path, text) => withPath(path, (filePath) => appendAndFlush(filePath, text)),
+    readText: (path) => withContent(path, (filePath) => readFile(filePath, 'utf8')),
+    appendText: (path, text) => withContent(path, (filePath) => appendAndFlush(filePath, text)),
     writeFile: (source, path, writeOptions) =>
-      withPath(path, async (filePath) => {
+      withEntry(path, async (filePath) => {
         assertNotAborted(writeOptions.signal);
         const reader =
           source.kind === 'text'
@@ -60,15 +61,15 @@ export function createNodeVolume(options: NodeVolumeOptions): DriveVolume {
           await reader.close();
         }
       }),
-    flush: (path) => withPath(path, flushPath),
+    flush: (path) => withContent(path, flushPath),
     hashFile: (path, streamOptions) =>
-      withPath(path, (filePath) => hashUncached(filePath, streamOptions)),
+      withContent(path, (filePath) => hashUncached(filePath, streamOptions)),
     moveFile: (sourcePath, targetPath) =>
-      withPath(sourcePath, (source) =>
-        withPath(targetPath, (target) => renameExclusively(source, target)),
+      withEntry(sourcePath, (source) =>
+        withEntry(targetPath, (target) => renameExclusively(source, target)),
       ),
     replaceFile: (sourcePath, targetPath) =>
-      withPath(sourcePath, (source) => withPath(targetPath, (target) => rename(source, target))),
-    removeFile: (path) => withPath(path, (filePath) => catchMissing(unlink(filePath))),
+      withEntry(sourcePath, (source) => withEntry(targetPath, (target) => rename(source, target))),
+    removeFile: (path) => withEntry(path, (filePath) => catchMissing(unlink(filePath))),
   };
 }
