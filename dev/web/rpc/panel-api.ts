@@ -26,7 +26,6 @@ export interface PanelState {
   permissions: Record<PermissionName, PermissionStatus>;
   lifecycleState: LifecycleState;
   isOnline: boolean;
-  companionUrl: string | null;
   prompt: SystemPrompt | null;
 }
 

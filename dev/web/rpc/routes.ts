@@ -1,5 +1,6 @@
 export const APP_SOCKET_PATH = '/rpc/app';
 export const PANEL_SOCKET_PATH = '/rpc/panel';
+export const COMPANION_PATH = '/companion';
 export const FILES_PATH = '/files';
 export const THUMBNAILS_PATH = '/thumbnails';
 

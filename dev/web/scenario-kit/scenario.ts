@@ -1,14 +1,19 @@
-import type { Services, Settings } from '@portside/core';
+import type { Companion } from '@portside/companion';
+import type { Engine, Services, Settings } from '@portside/core';
 import type { FakeControls, FakePhoneOptions } from '../../fakes';
 import type { DemoLibraryOptions } from '../../fakes/demo/demo-library';
 import type { UiDriver } from '../rpc/ui-driver';
+import type { SimulationOptions } from '../server/simulation';
 import type { Holds } from './holds';
 
 export interface ScenarioContext {
   /** `setUp` may replace members. */
   services: Services;
   controls: FakeControls;
+  companion: Companion;
   holds: Holds;
+  /** Runs the real engine without the app. For `setUp` only: a phone has one engine. */
+  runEngine: (operation: (engine: Engine) => unknown) => Promise<void>;
   libraryDirectory: string;
   driveDirectory: string;
 }
@@ -23,6 +28,9 @@ export interface Scenario {
   phone?: Omit<FakePhoneOptions, `${string}Directory`>;
   /** `known`, the default, is attached and accepted; `new` is attached for the first time. */
   drive?: 'known' | 'new' | 'none';
+  /** By default the companion is discovered, and not paired. */
+  computer?: 'paired' | 'discovered' | 'none';
+  companion?: SimulationOptions['companion'];
   /** By default onboarding is complete and auto-backup is off. */
   settings?: Partial<Settings>;
   /** Runs before the app starts. */

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { type DemoLibraryOptions, writeDemoLibrary } from '../../fakes/demo/demo-library';
 import { type Simulation, startSimulation } from '../server/simulation';
+import { runEngine, SCENARIO_PIN, seedAppData } from './headless-engine';
 import { installHolds } from './holds';
 import type { Scenario, ScenarioContext } from './scenario';
 
@@ -23,13 +24,16 @@ export async function startScenario(
     ...scenario.phone,
     stateDirectory: path.join(rootDirectory, 'phone'),
     companionDirectory: path.join(rootDirectory, 'companion'),
+    companion: { createPin: () => SCENARIO_PIN, ...scenario.companion },
     libraryDirectory,
     driveDirectory,
   });
-  const { services, controls } = simulation;
-  const context = {
+  const { services, controls, companion } = simulation;
+  const context: ScenarioContext = {
     services,
     controls,
+    companion,
+    runEngine: (operation) => runEngine(services, operation),
     holds: installHolds(services, controls),
     libraryDirectory,
     driveDirectory,
@@ -41,7 +45,7 @@ export async function startScenario(
   }
 
   try {
-    if (scenario.drive === 'none') controls.drive.remove();
+    await seedAppData(scenario, simulation);
     await scenario.setUp?.(context);
   } catch (error) {
     await close();

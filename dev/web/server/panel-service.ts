@@ -27,7 +27,6 @@ function getPanelState(simulator: Simulator): PanelState | null {
     permissions: controls.permissions.getStatuses(),
     lifecycleState: controls.lifecycle.getState(),
     isOnline: controls.network.getState().isOnline,
-    companionUrl: null,
     prompt: prompt && describePrompt(prompt, drive.name),
   };
 }
@@ -86,7 +85,11 @@ export function createPanelService(
     setBattery: (status) => getControls().battery.setStatus(status),
     setPermission: (name, status) => getControls().permissions.setStatus(name, status),
     setLifecycleState: (state) => getControls().lifecycle.setState(state),
-    setOnline: (isOnline) => getControls().network.configure({ isOnline }),
+    setOnline(isOnline) {
+      const { controls, companion } = simulator.getSimulation();
+      controls.network.configure({ isOnline });
+      controls.discovery.setServices(isOnline ? [companion.service] : []);
+    },
     answerPrompt: (answer) => getControls().prompts.answer(answer),
     listScenarioNames: async () => [...(await loadScenarios()).keys()],
     openScenario: (name) =>

@@ -5,7 +5,7 @@ import express from 'express';
 import { type WebSocket, WebSocketServer } from 'ws';
 import { openChannel } from '../rpc/channel';
 import { APP_REPLACED_CLOSE_CODE, APP_RESTARTING_CLOSE_CODE } from '../rpc/panel-api';
-import { APP_SOCKET_PATH, PANEL_SOCKET_PATH } from '../rpc/routes';
+import { APP_SOCKET_PATH, COMPANION_PATH, PANEL_SOCKET_PATH } from '../rpc/routes';
 import type { AppPage } from '../rpc/ui-driver';
 import { createAppServices } from './app-service';
 import type { ClientHandlerFactory } from './client-handlers';
@@ -113,6 +113,9 @@ export async function startWebServer({
       getThumbnailUri: (assetId) =>
         simulator.getSimulation().services.photoLibrary.getThumbnailUri(assetId),
     }),
+  );
+  app.get(COMPANION_PATH, async (_request, response) =>
+    response.redirect(await simulator.getSimulation().getCompanionUrl()),
   );
   app.use(await createClientHandler(httpServer));
 

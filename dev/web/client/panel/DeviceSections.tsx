@@ -1,5 +1,6 @@
 import type { PermissionName, PermissionStatus } from '@portside/core';
 import type { PanelState } from '../../rpc/panel-api';
+import { COMPANION_PATH } from '../../rpc/routes';
 import { panelApi } from '../panel-connection';
 import { DirectoryField, Section, SelectField, SwitchField } from './fields';
 
@@ -98,18 +99,17 @@ export function PermissionsSection({ permissions }: Pick<PanelState, 'permission
   );
 }
 
-export function ComputerSection({ isOnline, companionUrl }: PanelState) {
+export function ComputerSection({ isOnline }: PanelState) {
   return (
     <Section title="Computer">
       <SwitchField label="On the same network" value={isOnline} onChange={panelApi.setOnline} />
-      {companionUrl && (
-        <div className="field">
-          PIN and received files
-          <a href={companionUrl} target="_blank" rel="noreferrer">
-            Open companion
-          </a>
-        </div>
-      )}
+
+      <div className="field">
+        PIN and received files
+        <a href={COMPANION_PATH} target="_blank" rel="noreferrer">
+          Open companion
+        </a>
+      </div>
     </Section>
   );
 }

@@ -30,14 +30,16 @@ main {
   display: block;
   border: 0;
   max-height: calc(100vh - 56px);
-  clip-path: inset(0 round 55px);
+  /* Chromium paints nothing behind the rounded corners of a fully opaque frame. */
+  opacity: 0.999;
+  border-radius: 55px;
 }
 .phone-frame[data-size='small'] {
   padding: 24px 12px;
   border-radius: 40px;
 }
 .phone-frame[data-size='small'] iframe {
-  clip-path: inset(0 round 4px);
+  border-radius: 4px;
 }
 .phone-frame::before,
 .phone-frame::after {
