@@ -3,6 +3,6 @@ export { getStemKey, getStemPath } from './file-names';
 export * from './layout';
 export type { Manifest, StemGroup } from './manifest';
 export * from './manifest-entry';
-export type { IncomingFile } from './staged-file';
+export { checkByteCount, type IncomingFile } from './staged-file';
 export type { IncomingAsset } from './store-asset';
 export type { FileDestination, StoredFile } from './store-file';

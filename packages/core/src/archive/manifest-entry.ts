@@ -15,11 +15,12 @@ export const archivePathSchema = z
   .max(4096)
   .refine((path) => !UNSAFE_PATH.test(path), 'path must stay inside the backup');
 
-export const storedResourceSchema = fileDigestSchema.extend({
+export const storedResourceSchema = z.object({
   type: resourceTypeSchema,
   path: archivePathSchema,
   /** The name at the source, before any character was replaced. */
   filename: z.string(),
+  ...fileDigestSchema.shape,
 });
 export type StoredResource = z.infer<typeof storedResourceSchema>;
 

@@ -1,5 +1,5 @@
 import { PortsideError } from '../model/errors';
-import type { FileDigest, ResourceType } from '../model/media';
+import { hasSameDigest, type FileDigest, type ResourceType } from '../model/media';
 import { settleAll } from '../support/scheduling';
 import type { WorkContext } from '../support/work-context';
 import type { ArchiveIo } from './archive-io';
@@ -35,7 +35,11 @@ export function describeStoredFile(file: PreparedFile, path: string): StoredReso
   return { type: file.type, path, filename: file.filename, byteSize, contentHash, sha256 };
 }
 
-function checkByteCount(file: IncomingFile, digest: FileDigest): FileDigest {
+/** Throws `sourceTruncated` unless the source delivered the size that it reported. */
+export function checkByteCount(
+  file: Pick<IncomingFile, 'filename' | 'byteSize'>,
+  digest: FileDigest,
+): FileDigest {
   const isComplete =
     file.byteSize === null ? digest.byteSize > 0 : digest.byteSize === file.byteSize;
   if (isComplete) return digest;
@@ -62,7 +66,7 @@ async function prepareFile(
     const written = checkByteCount(file, await file.writeTo(path));
     await io.volume.flush(path);
     const readBack = await io.readBack(path, context);
-    if (readBack.sha256 !== written.sha256) {
+    if (!hasSameDigest(readBack, written)) {
       throw new PortsideError('verificationFailed', describeMismatch(file, written, readBack));
     }
     return { path, digest: written };
@@ -73,7 +77,7 @@ async function prepareFile(
 
   async function stageCopy(): Promise<string> {
     staged ??= await writeVerifiedCopy();
-    if (staged.digest.sha256 !== digest.sha256) {
+    if (!hasSameDigest(staged.digest, digest)) {
       throw new PortsideError('sourceUnreadable', describeMismatch(file, digest, staged.digest));
     }
     return staged.path;

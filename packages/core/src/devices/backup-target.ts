@@ -3,8 +3,6 @@ import type { AssetMetadata, MediaItem, ResourceType } from '../model/media';
 import type { WorkContext } from '../support/work-context';
 import type { FileSource, StreamOptions } from './io';
 
-export type TargetType = 'drive' | 'computer';
-
 export interface TargetCapacity {
   freeBytes: number;
   clusterBytes: number;

@@ -17,6 +17,14 @@ export const fileDigestSchema = z.object({
 });
 export type FileDigest = z.infer<typeof fileDigestSchema>;
 
+export function hasSameDigest(left: FileDigest, right: FileDigest): boolean {
+  return (
+    left.sha256 === right.sha256 &&
+    left.byteSize === right.byteSize &&
+    left.contentHash === right.contentHash
+  );
+}
+
 export const mediaTypeSchema = z.enum(['photo', 'video']);
 export type MediaType = z.infer<typeof mediaTypeSchema>;
 

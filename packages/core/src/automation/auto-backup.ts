@@ -1,0 +1,67 @@
+import type { Unsubscribe } from '../devices/io';
+import type { Engine } from '../engine/engine';
+import { hasPhotoAccess } from '../library/library-scanner';
+
+export const AUTO_BACKUP_DEBOUNCE_MS = 3000;
+
+/**
+ * Backs up to a known drive that has stayed connected for the debounce time, and repeats a session
+ * that a kill interrupted. A drive does not launch the app, so returning to it counts as connecting.
+ */
+export function watchForAutoBackup(engine: Engine): Unsubscribe {
+  const { services, drives, computers, sessions, settings, backups } = engine;
+  let debounceTimer: ReturnType<typeof setTimeout> | undefined;
+  let wasInBackground = services.lifecycle.getState() === 'background';
+
+  async function startBackup(): Promise<void> {
+    const access = await services.permissions.getStatus('photos');
+    if (!hasPhotoAccess(access) || services.lifecycle.getState() === 'background') return;
+    if (await backups.resumeInterrupted()) return;
+    const driveId = drives.store.getState().connection?.driveId;
+    const drive = driveId === undefined ? undefined : drives.savedDrives.getState()[driveId];
+    if (!drive?.isKnown || !settings.store.getState().autoBackupOnConnect || sessions.isBusy)
+      return;
+    await backups.start({
+      kind: 'auto',
+      targetId: drive.id,
+      assetIds: null,
+      deletion: 'bySetting',
+    });
+  }
+
+  function restartDebounce(): void {
+    clearTimeout(debounceTimer);
+    // An unfinished session resumes by itself, so a loose cable starts no second one.
+    if (sessions.isBusy) return;
+    debounceTimer = setTimeout(
+      () => void startBackup().catch(services.logError),
+      AUTO_BACKUP_DEBOUNCE_MS,
+    );
+  }
+
+  const subscriptions = [
+    drives.store.subscribe(({ connection }, previous) => {
+      if (connection === previous.connection) return;
+      if (connection) restartDebounce();
+      else clearTimeout(debounceTimer);
+    }),
+    computers.store.subscribe(({ target }, previous) => {
+      if (target && !previous.target && backups.status.getState().unfinishedRequest)
+        restartDebounce();
+    }),
+    services.lifecycle.subscribe((state) => {
+      if (state === 'inactive') return;
+      // A summary that the user has not seen yet is not replaced.
+      if (state === 'active' && wasInBackground && !sessions.store.getState().progress)
+        restartDebounce();
+      wasInBackground = state === 'background';
+    }),
+    sessions.store.subscribe(() => {
+      if (sessions.isBusy) clearTimeout(debounceTimer);
+    }),
+  ];
+  return () => {
+    clearTimeout(debounceTimer);
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+  };
+}

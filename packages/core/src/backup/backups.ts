@@ -1,0 +1,162 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { runDeletionPhase, type DeletionReport } from '../deletion/deletion-phase';
+import { PendingDeletion } from '../deletion/pending-deletion';
+import type { EngineParts } from '../engine/engine-parts';
+import { PortsideError } from '../model/errors';
+import type { SessionJob } from '../session/session-job';
+import type { SessionProgress } from '../session/session-run';
+import { loadPersistentStore } from '../storage/persistent-store';
+import { endTargetSession, type TargetHandle } from '../targets/target-handle';
+import type { VerifiedCopy } from './back-up-asset';
+import { backupRequestSchema, type BackupRequest } from './backup-request';
+import { BackupRun } from './backup-run';
+import { runCopyPhase } from './copy-phase';
+
+const statusSchema = z.object({
+  /** The health score's inputs, which are kept apart from History. */
+  lastBackupAt: z.number().nullable(),
+  hasLastBackupFailed: z.boolean(),
+  /** Set while a session is unfinished, so that it is still set after a kill. */
+  unfinishedRequest: backupRequestSchema.nullable(),
+});
+export type BackupStatus = z.infer<typeof statusSchema>;
+
+export type BackupResult = SessionProgress & DeletionReport;
+
+interface StartOptions {
+  isUserInitiated: boolean;
+  /** False leaves the deletion waiting on the Dashboard, instead of prompting. */
+  promptsForDeletion: boolean;
+  verifiedCopies: readonly VerifiedCopy[];
+}
+
+/** Starts backup sessions of every kind, to a drive or a computer. */
+export class Backups {
+  readonly status: StoreApi<BackupStatus>;
+  readonly pendingDeletion: PendingDeletion;
+  /** What the last backup session deleted and kept. Set before its final progress. */
+  readonly lastReport = createStore<{ sessionId: string | null } & DeletionReport>(() => {
+    return { sessionId: null, deletedAssetIds: [], keptAssets: [] };
+  });
+  private readonly parts: EngineParts;
+
+  private constructor(
+    parts: EngineParts,
+    status: StoreApi<BackupStatus>,
+    pendingDeletion: PendingDeletion,
+  ) {
+    this.parts = parts;
+    this.status = status;
+    this.pendingDeletion = pendingDeletion;
+    parts.settings.store.subscribe(({ deleteAfterTransfer }) => {
+      const { pending } = pendingDeletion.store.getState();
+      if (!deleteAfterTransfer && pending?.request.deletion === 'bySetting')
+        pendingDeletion.clear();
+    });
+  }
+
+  static async load(parts: EngineParts): Promise<Backups> {
+    const initialStatus = {
+      lastBackupAt: null,
+      hasLastBackupFailed: false,
+      unfinishedRequest: null,
+    };
+    const status = await loadPersistentStore(
+      parts.database,
+      'backupStatus',
+      statusSchema,
+      initialStatus,
+    );
+    return new Backups(parts, status, await PendingDeletion.load(parts.database));
+  }
+
+  /** Null for a drive that was forgotten, or a computer that was unpaired. */
+  findTarget(targetId: string): TargetHandle | null {
+    return this.parts.drives.getHandle(targetId) ?? this.parts.computers.getHandle(targetId);
+  }
+
+  /** Resolves when the session has ended. Rejects only when it cannot start. */
+  start(request: BackupRequest): Promise<BackupResult> {
+    const isUserInitiated = request.kind !== 'auto';
+    return this.runSession(request, {
+      isUserInitiated,
+      promptsForDeletion: true,
+      verifiedCopies: [],
+    });
+  }
+
+  /** Asks about the assets that wait for deletion. Resolves to null when there are none. */
+  async finishPendingDeletion(): Promise<BackupResult | null> {
+    const work = this.pendingDeletion.getWork();
+    if (!work) return null;
+    const options = {
+      isUserInitiated: true,
+      promptsForDeletion: true,
+      verifiedCopies: work.copies,
+    };
+    return this.runSession(work.request, options);
+  }
+
+  /** Repeats the session that a kill interrupted, if its target is connected. */
+  async resumeInterrupted(): Promise<BackupResult | null> {
+    const request = this.status.getState().unfinishedRequest;
+    if (!request || this.parts.sessions.isBusy || !this.findTarget(request.targetId)?.getTarget())
+      return null;
+    return this.runSession(request, {
+      isUserInitiated: false,
+      promptsForDeletion: false,
+      verifiedCopies: [],
+    });
+  }
+
+  private async runSession(request: BackupRequest, options: StartOptions): Promise<BackupResult> {
+    const { sessions, drives } = this.parts;
+    const handle = this.findTarget(request.targetId);
+    if (!handle) throw new PortsideError('notFound', `target ${request.targetId} is unknown`);
+    const result = sessions.start(this.createJob(request, handle, options));
+    this.status.setState({ unfinishedRequest: request });
+    drives.updateDrive(handle.id, { isKnown: true });
+    const progress = await result;
+    const { deletedAssetIds, keptAssets } = this.lastReport.getState();
+    return { ...progress, deletedAssetIds, keptAssets };
+  }
+
+  private createJob(
+    request: BackupRequest,
+    handle: TargetHandle,
+    options: StartOptions,
+  ): SessionJob {
+    let run: BackupRun | null = null;
+    return {
+      kind: request.kind,
+      target: handle,
+      isUserInitiated: options.isUserInitiated,
+      execute: async (control) => {
+        run = new BackupRun(this.parts, request, handle, control);
+        for (const copy of options.verifiedCopies) run.deletionCandidates.set(copy.assetId, copy);
+        await runCopyPhase(run);
+        // Saved before the prompt, so that the deletion still waits after a kill.
+        this.pendingDeletion.add(run.request, [...run.deletionCandidates.values()]);
+        const candidateIds = [...run.deletionCandidates.keys()];
+        if (!options.promptsForDeletion) return;
+        await runDeletionPhase(run).finally(() => this.pendingDeletion.remove(candidateIds));
+        this.pendingDeletion.remove(request.assetIds ?? []);
+      },
+      finish: async () => {
+        if (run) {
+          this.pendingDeletion.add(run.request, [...run.deletionCandidates.values()]);
+          this.lastReport.setState({ sessionId: run.control.sessionId, ...run.report });
+        }
+        await endTargetSession(handle);
+      },
+      onEnd: ({ state, itemsDone }) => {
+        if (state === 'completed' || itemsDone > 0)
+          this.status.setState({ lastBackupAt: Date.now() });
+        if (state !== 'cancelled')
+          this.status.setState({ hasLastBackupFailed: state === 'failed' });
+        this.status.setState({ unfinishedRequest: null });
+      },
+    };
+  }
+}

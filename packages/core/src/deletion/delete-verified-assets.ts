@@ -1,0 +1,124 @@
+import type { VerifiedCopy } from '../backup/back-up-asset';
+import type { Services } from '../devices';
+import type { BackupTarget } from '../devices/backup-target';
+import type { PhotoLibrary } from '../devices/photo-library';
+import { hasSameMetadata, type AssetDetails, type AssetSummary } from '../model/media';
+import { splitIntoChunks } from '../support/collections';
+import type { TargetHandle } from '../targets/target-handle';
+
+const QUERY_BATCH_SIZE = 500;
+
+/** Why an asset that was due for deletion is still on the phone. */
+export type KeepReason =
+  'declined' | 'changed' | 'notVerified' | 'notDeletable' | 'burstIncomplete';
+
+export interface KeptAsset {
+  assetId: string;
+  name: string;
+  reason: KeepReason;
+}
+
+export interface DeletionScope {
+  services: Services;
+  handle: TargetHandle;
+  signal: AbortSignal;
+  /** Every frame of each burst. Empty when limited access may be hiding frames. */
+  framesByBurstId: ReadonlyMap<string, readonly AssetSummary[]>;
+  isRequested(asset: AssetSummary): boolean;
+}
+
+export type DeletionResult =
+  /** Nothing was asked: the app is not active, the target is gone, or the session is cancelled. */
+  | { status: 'deferred' }
+  | { status: 'finished'; deleted: VerifiedCopy[]; kept: KeptAsset[]; error: unknown };
+
+export function describeKeptAsset(copy: VerifiedCopy, reason: KeepReason): KeptAsset {
+  return { assetId: copy.assetId, name: copy.resources[0]?.filename ?? '', reason };
+}
+
+export async function queryAssets(
+  photoLibrary: PhotoLibrary,
+  copies: readonly VerifiedCopy[],
+): Promise<Map<string, AssetDetails>> {
+  const assets = new Map<string, AssetDetails>();
+  for (const batch of splitIntoChunks(copies, QUERY_BATCH_SIZE)) {
+    for (const asset of await photoLibrary.getAssets(batch.map((copy) => copy.assetId))) {
+      assets.set(asset.assetId, asset);
+    }
+  }
+  return assets;
+}
+
+function findKeepReason(
+  copy: VerifiedCopy,
+  asset: AssetDetails,
+  target: BackupTarget,
+  presentIds: ReadonlySet<string>,
+): KeepReason | null {
+  if (!asset.isDeletable) return 'notDeletable';
+  // The metadata includes `modifiedAt`, so this covers an edit as well as a new album.
+  if (!hasSameMetadata(asset, copy.metadata)) return 'changed';
+  if (copy.target !== target || !presentIds.has(copy.assetId)) return 'notVerified';
+  return null;
+}
+
+async function selectDeletableCopies(
+  scope: DeletionScope,
+  target: BackupTarget,
+  copies: readonly VerifiedCopy[],
+): Promise<{ deletable: VerifiedCopy[]; kept: KeptAsset[] }> {
+  const presentIds = new Set(await target.verifyAssets(copies));
+  const assets = await queryAssets(scope.services.photoLibrary, copies);
+
+  const kept: KeptAsset[] = [];
+  const qualified = new Map<string, { copy: VerifiedCopy; burstId: string | null }>();
+  for (const copy of copies) {
+    const asset = assets.get(copy.assetId);
+    if (!asset || !scope.isRequested(asset)) continue;
+    const reason = findKeepReason(copy, asset, target, presentIds);
+    if (reason) kept.push(describeKeptAsset(copy, reason));
+    else qualified.set(copy.assetId, { copy, burstId: asset.burstId });
+  }
+
+  // Deleting one frame may delete the whole burst, so a burst goes whole or not at all.
+  const isBurstQualified = (burstId: string) =>
+    scope.framesByBurstId.get(burstId)?.every((frame) => qualified.has(frame.assetId)) ?? false;
+  const deletable: VerifiedCopy[] = [];
+  for (const { copy, burstId } of qualified.values()) {
+    if (burstId === null || isBurstQualified(burstId)) deletable.push(copy);
+    else kept.push(describeKeptAsset(copy, 'burstIncomplete'));
+  }
+  return { deletable, kept };
+}
+
+/**
+ * The only function that deletes from the phone. It shows one system prompt, for those of `copies`
+ * that meet every condition of docs/safety.md at this moment.
+ */
+export async function deleteVerifiedAssets(
+  scope: DeletionScope,
+  copies: readonly VerifiedCopy[],
+): Promise<DeletionResult> {
+  const { photoLibrary, lifecycle } = scope.services;
+  const target = scope.handle.getTarget();
+  if (!target) return { status: 'deferred' };
+
+  const { deletable, kept } = await selectDeletableCopies(scope, target, copies);
+  const isConnected = await target.isConnected();
+  if (!isConnected || lifecycle.getState() !== 'active' || scope.signal.aborted) {
+    return { status: 'deferred' };
+  }
+  if (deletable.length === 0) return { status: 'finished', deleted: [], kept, error: null };
+
+  const error = await photoLibrary.deleteAssets(deletable.map((copy) => copy.assetId)).then(
+    () => null,
+    (rejection: unknown) => rejection,
+  );
+  const remainingAssets = await queryAssets(photoLibrary, deletable);
+  const deleted = deletable.filter((copy) => !remainingAssets.has(copy.assetId));
+  const isDeclined = error === null && deleted.length === 0;
+  for (const copy of deletable.filter(({ assetId }) => remainingAssets.has(assetId))) {
+    kept.push(describeKeptAsset(copy, isDeclined ? 'declined' : 'notDeletable'));
+  }
+  return { status: 'finished', deleted, kept, error };
+}

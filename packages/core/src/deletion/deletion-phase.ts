@@ -1,0 +1,106 @@
+import { hasSameFiles } from '../archive/manifest-entry';
+import type { VerifiedCopy } from '../backup/back-up-asset';
+import type { BackupRun } from '../backup/backup-run';
+import { hasSameMetadata, sumByteSizes } from '../model/media';
+import { requireTarget } from '../targets/target-handle';
+import {
+  deleteVerifiedAssets,
+  describeKeptAsset,
+  queryAssets,
+  type DeletionScope,
+  type KeptAsset,
+} from './delete-verified-assets';
+import { groupBurstFrames, splitIntoPrompts } from './deletion-batches';
+
+export interface DeletionReport {
+  deletedAssetIds: string[];
+  keptAssets: KeptAsset[];
+}
+
+/** Stores again each asset that was verified on an earlier connection, or has changed since. */
+async function renewStaleCopies(run: BackupRun): Promise<void> {
+  const { control, handle, parts } = run;
+  const copies = [...run.deletionCandidates.values()];
+  const assets = await control.runStep(() => queryAssets(parts.services.photoLibrary, copies));
+  const target = await control.runStep(async () => requireTarget(handle));
+  const staleCopies = copies.filter((copy) => {
+    const asset = assets.get(copy.assetId);
+    return asset && (copy.target !== target || !hasSameMetadata(asset, copy.metadata));
+  });
+  if (staleCopies.length === 0) return;
+
+  control.setPhase('transferring');
+  control.addTasks(
+    staleCopies.map(({ assetId, resources }) => ({
+      ...run.createAssetTask({
+        assetId,
+        filename: resources[0]?.filename ?? '',
+        byteSize: sumByteSizes(resources),
+      }),
+      isRepeat: true,
+    })),
+  );
+  await control.waitForTasks();
+
+  // The user has just edited such an asset. Its edit is now backed up too, but it stays.
+  for (const staleCopy of staleCopies) {
+    const copy = run.deletionCandidates.get(staleCopy.assetId);
+    const isEdited =
+      copy &&
+      copy.metadata.modifiedAt !== staleCopy.metadata.modifiedAt &&
+      !hasSameFiles(copy.resources, staleCopy.resources);
+    if (!isEdited) continue;
+    run.deletionCandidates.delete(copy.assetId);
+    run.report.keptAssets.push(describeKeptAsset(copy, 'changed'));
+  }
+}
+
+async function recordDeletions(run: BackupRun, deleted: VerifiedCopy[]): Promise<void> {
+  const deletedIds = deleted.map((copy) => copy.assetId);
+  run.report.deletedAssetIds = run.report.deletedAssetIds.concat(deletedIds);
+  const bytesFreed = sumByteSizes(deleted.flatMap((copy) => copy.resources));
+  run.control.addCounts({ itemsDeleted: deleted.length, bytesFreed });
+  for (const records of await run.parts.records.loadAllTargets()) {
+    for (const assetId of deletedIds) {
+      const record = records.get(assetId);
+      if (record) records.set(assetId, { ...record, deletedFromPhone: true });
+    }
+  }
+}
+
+/** Whatever it cannot ask about stays in `run.deletionCandidates`, and then waits for the user. */
+export async function runDeletionPhase(run: BackupRun): Promise<void> {
+  const { control, handle, parts } = run;
+  const { services, library } = parts;
+  if (run.deletionCandidates.size === 0 || services.lifecycle.getState() === 'background') return;
+
+  await renewStaleCopies(run);
+  control.setPhase('deleting');
+  const assets = await control.runStep(() => library.listAssets());
+  const hasFullAccess = library.store.getState().access === 'granted';
+  const scope: DeletionScope = {
+    services,
+    handle,
+    signal: control.signal,
+    framesByBurstId: groupBurstFrames(hasFullAccess ? assets : []),
+    isRequested: (asset) => run.isDeletionRequested(asset),
+  };
+
+  let isDeclined = false;
+  for (const copies of splitIntoPrompts(
+    [...run.deletionCandidates.values()],
+    scope.framesByBurstId,
+  )) {
+    if (isDeclined) {
+      run.report.keptAssets.push(...copies.map((copy) => describeKeptAsset(copy, 'declined')));
+    } else {
+      const result = await control.runStep(() => deleteVerifiedAssets(scope, copies));
+      if (result.status === 'deferred') return;
+      await recordDeletions(run, result.deleted);
+      run.report.keptAssets.push(...result.kept);
+      if (result.error) throw result.error;
+      isDeclined = result.kept.some((asset) => asset.reason === 'declined');
+    }
+    copies.forEach((copy) => run.deletionCandidates.delete(copy.assetId));
+  }
+}

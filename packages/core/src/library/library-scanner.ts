@@ -1,0 +1,175 @@
+import pLimit from 'p-limit';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { Services } from '../devices';
+import type { PermissionStatus } from '../devices/phone';
+import { getErrorCode, PortsideError, type ErrorCode } from '../model/errors';
+import {
+  assetResourceSchema,
+  createMediaItem,
+  isCloudOnly,
+  type AssetResource,
+  type AssetSummary,
+  type MediaItem,
+} from '../model/media';
+import type { Database } from '../storage/database';
+import { PersistentMap } from '../storage/persistent-map';
+import { createBatcher } from '../support/batcher';
+import { splitIntoChunks } from '../support/collections';
+import { forEachSliced, getOrLoad } from '../support/scheduling';
+
+const PAGE_SIZE = 2000;
+
+/** About half a second of resource lookups on a phone. */
+export const LOOKUP_BATCH_SIZE = 50;
+
+const cacheEntrySchema = z.object({
+  modifiedAt: z.number(),
+  resources: z.array(assetResourceSchema),
+});
+type ResourceCache = PersistentMap<z.infer<typeof cacheEntrySchema>>;
+
+export interface LibraryState {
+  /** Null until it has been asked for. */
+  access: PermissionStatus | null;
+  /** Videos first, each kind newest first. Null until the first listing. */
+  assets: readonly AssetSummary[] | null;
+  /** Increases whenever more assets have known resources. */
+  lookupRevision: number;
+  errorCode: ErrorCode | null;
+}
+
+export function hasPhotoAccess(access: PermissionStatus | null): boolean {
+  return access === 'granted' || access === 'limited';
+}
+
+/** The two-phase scan: a quick listing, then slow resource lookups that are cached. */
+export class LibraryScanner {
+  readonly store = createStore<LibraryState>(() => {
+    return { access: null, assets: null, lookupRevision: 0, errorCode: null };
+  });
+
+  /** Lists the library again. Rejects with `permissionDenied` without access. */
+  readonly listAssets = createBatcher<void, readonly AssetSummary[]>(() => this.runListing());
+
+  private readonly services: Services;
+  private readonly database: Database;
+  private readonly caches = new Map<'resources', Promise<ResourceCache>>();
+  private readonly limitLookups = pLimit(1);
+
+  constructor(services: Services, database: Database) {
+    this.services = services;
+    this.database = database;
+  }
+
+  /** Returns a function that gives an asset's cached resources, or null when they are stale. */
+  async loadResourceLookup(): Promise<(asset: AssetSummary) => AssetResource[] | null> {
+    const cache = await this.loadCache();
+    return (asset) => {
+      const entry = cache.get(asset.assetId);
+      return entry?.modifiedAt === asset.modifiedAt ? entry.resources : null;
+    };
+  }
+
+  /**
+   * Looks up what is not cached, for one batch of assets. Those that no longer exist are left out.
+   * Availability changes without `modifiedAt`, so `rechecksCloudOnly` looks those assets up again.
+   */
+  async loadItems(
+    assets: readonly AssetSummary[],
+    rechecksCloudOnly = false,
+  ): Promise<MediaItem[]> {
+    const getResources = await this.loadResourceLookup();
+    const needsLookup = (asset: AssetSummary) => {
+      const resources = getResources(asset);
+      return resources === null || (rechecksCloudOnly && isCloudOnly(resources));
+    };
+    // The filter runs again inside the queue, because another caller may have looked them up by then.
+    if (assets.some(needsLookup))
+      await this.limitLookups(() => this.lookUp(assets.filter(needsLookup)));
+    return assets.flatMap((asset) => {
+      const resources = getResources(asset);
+      return resources ? [createMediaItem(asset, resources)] : [];
+    });
+  }
+
+  /** Looks up every listed asset that is not cached. Stops when a newer listing replaces this one. */
+  async lookUpAll(signal: AbortSignal): Promise<void> {
+    const { assets } = this.store.getState();
+    const getResources = await this.loadResourceLookup();
+    const unknownAssets: AssetSummary[] = [];
+    await forEachSliced(assets ?? [], (asset) => {
+      if (getResources(asset) === null) unknownAssets.push(asset);
+    });
+    for (const batch of splitIntoChunks(unknownAssets, LOOKUP_BATCH_SIZE)) {
+      if (signal.aborted || this.store.getState().assets !== assets) return;
+      await this.loadItems(batch);
+    }
+  }
+
+  /** Records resources that a copy has just looked up, if they differ from the cached ones. */
+  async saveResources(asset: AssetSummary, resources: AssetResource[]): Promise<void> {
+    const cache = await this.loadCache();
+    const entry = { modifiedAt: asset.modifiedAt, resources };
+    if (JSON.stringify(cache.get(asset.assetId)) !== JSON.stringify(entry))
+      cache.set(asset.assetId, entry);
+  }
+
+  /** Drops cached resources of assets that are no longer in the library. */
+  async pruneCache(): Promise<void> {
+    const { assets, access } = this.store.getState();
+    const cache = await this.loadCache();
+    if (!assets || access !== 'granted' || cache.size <= assets.length) return;
+    const assetIds = new Set<string>();
+    await forEachSliced(assets, (asset) => assetIds.add(asset.assetId));
+    await forEachSliced(cache.listEntries(), ([assetId]) => {
+      if (!assetIds.has(assetId)) cache.delete(assetId);
+    });
+  }
+
+  private loadCache(): Promise<ResourceCache> {
+    return getOrLoad(this.caches, 'resources', () =>
+      PersistentMap.load(this.database, 'resources', cacheEntrySchema),
+    );
+  }
+
+  private async lookUp(assets: AssetSummary[]): Promise<void> {
+    if (assets.length === 0) return;
+    const results = await this.services.photoLibrary.getResources(
+      assets.map((asset) => asset.assetId),
+    );
+    const cache = await this.loadCache();
+    assets.forEach(({ assetId, modifiedAt }, index) => {
+      const resources = results[index];
+      if (resources) cache.set(assetId, { modifiedAt, resources });
+      else cache.delete(assetId);
+    });
+    this.store.setState(({ lookupRevision }) => ({ lookupRevision: lookupRevision + 1 }));
+  }
+
+  private async runListing(): Promise<readonly AssetSummary[]> {
+    const access = await this.services.permissions.getStatus('photos');
+    if (!hasPhotoAccess(access)) {
+      this.store.setState({ access, assets: [], errorCode: null });
+      throw new PortsideError('permissionDenied', `photo library access is ${access}`);
+    }
+    try {
+      const assets = await this.listPages();
+      this.store.setState({ access, assets, errorCode: null });
+      return assets;
+    } catch (error) {
+      this.store.setState({ access, errorCode: getErrorCode(error) });
+      throw error;
+    }
+  }
+
+  private async listPages(): Promise<AssetSummary[]> {
+    const videos: AssetSummary[] = [];
+    const photos: AssetSummary[] = [];
+    for (let offset = 0; ; offset += PAGE_SIZE) {
+      const page = await this.services.photoLibrary.listAssets(offset, PAGE_SIZE);
+      for (const asset of page) (asset.mediaType === 'video' ? videos : photos).push(asset);
+      if (page.length < PAGE_SIZE) return videos.concat(photos);
+    }
+  }
+}

@@ -1,0 +1,69 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import {
+  isSessionUnfinished,
+  transferItemSchema,
+  transferSessionSchema,
+  type TransferItem,
+  type TransferSession,
+} from '../model/records';
+import type { Database } from './database';
+import { PersistentMap } from './persistent-map';
+
+function getItemsName(sessionId: string): string {
+  return `items/${sessionId}`;
+}
+
+/** Sessions and their items. Nothing else is derived from it, so deleting from it is harmless. */
+export class History {
+  /** Newest first. An unfinished session is there too, with its counts as last saved. */
+  readonly store: StoreApi<{ sessions: TransferSession[] }>;
+  private readonly database: Database;
+  private readonly sessions: PersistentMap<TransferSession>;
+
+  private constructor(database: Database, sessions: PersistentMap<TransferSession>) {
+    this.database = database;
+    this.sessions = sessions;
+    this.store = createStore(() => ({ sessions: this.listSessions() }));
+  }
+
+  /** Closes any session that a kill left unfinished. */
+  static async load(database: Database): Promise<History> {
+    const sessions = await PersistentMap.load(database, 'sessions', transferSessionSchema);
+    for (const session of sessions.listValues().filter(isSessionUnfinished)) {
+      sessions.set(session.id, {
+        ...session,
+        state: 'cancelled',
+        pauseReason: 'none',
+        errorCode: 'interrupted',
+        endedAt: session.startedAt,
+      });
+    }
+    return new History(database, sessions);
+  }
+
+  saveSession(session: TransferSession): void {
+    this.sessions.set(session.id, session);
+    this.store.setState({ sessions: this.listSessions() });
+  }
+
+  createItemLog(sessionId: string): PersistentMap<TransferItem> {
+    return PersistentMap.create(this.database, getItemsName(sessionId));
+  }
+
+  /** In the order in which they finished. */
+  async loadItems(sessionId: string): Promise<TransferItem[]> {
+    const name = getItemsName(sessionId);
+    return (await PersistentMap.load(this.database, name, transferItemSchema)).listValues();
+  }
+
+  async deleteSession(sessionId: string): Promise<void> {
+    this.sessions.delete(sessionId);
+    this.store.setState({ sessions: this.listSessions() });
+    await this.sessions.flush();
+    await PersistentMap.remove(this.database, getItemsName(sessionId));
+  }
+
+  private listSessions(): TransferSession[] {
+    return this.sessions.listValues().reverse();
+  }
+}
