@@ -1,0 +1,18 @@
+import { Command } from 'commander';
+import { createListCommand } from './commands/list';
+import { createOffloadCommand } from './commands/offload';
+import { createPanicCommand } from './commands/panic';
+import { printDiagnostic } from './output';
+
+const program = new Command('dev:cli')
+  .description("Runs Portside's engine on directories. The last line of standard output is JSON.")
+  .addCommand(createOffloadCommand())
+  .addCommand(createPanicCommand())
+  .addCommand(createListCommand());
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  printDiagnostic('error', error);
+  process.exitCode = 1;
+}
