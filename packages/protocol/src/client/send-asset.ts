@@ -19,7 +19,7 @@ import { assetStatusSchema, type AssetStatus, type DeclaredFile } from '../schem
 import type { HttpClient } from './http-client';
 import { uploadRange, type UploadRange } from './upload-range';
 
-/** Attempts that may leave the offset where it was before the asset is given up. */
+/** Consecutive attempts that may leave the offset where it was before the asset is given up. */
 const MAX_STALL_COUNT = 2;
 /** A dropped connection, a restarted companion, and a partial file that has shrunk or expired. */
 const RESUMABLE_CODES: readonly ErrorCode[] = ['network', 'notFound', 'interrupted'];
@@ -120,7 +120,7 @@ export async function sendAsset(scope: SendScope, request: AssetCopyRequest): Pr
       failure = error;
       status = await fetchStatus(status, RESUME_TIMEOUT_MS);
     }
-    if (range && countMissingBytes(status, files) >= previousCount) stallCount += 1;
+    if (range) stallCount = countMissingBytes(status, files) < previousCount ? 0 : stallCount + 1;
     if (stallCount > MAX_STALL_COUNT) {
       const message = `upload of ${assetId} is not advancing: ${previousCount} bytes missing`;
       throw new PortsideError('network', message, { cause: failure });

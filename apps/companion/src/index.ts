@@ -1,0 +1,2 @@
+export { startCompanion, type Companion, type CompanionOptions } from './server/start-companion';
+export type * from './state';
