@@ -83,7 +83,14 @@ export function createPanelService(
       isAttached ? getControls().drive.plug() : getControls().drive.remove(),
     configureDrive: (settings) => getControls().drive.configure(settings),
     setBattery: (status) => getControls().battery.setStatus(status),
-    setPermission: (name, status) => getControls().permissions.setStatus(name, status),
+    setPermission(name, status) {
+      // On an iPhone this takes a visit to Settings, after which the app becomes active again.
+      const { permissions, lifecycle } = getControls();
+      const previousState = lifecycle.getState();
+      lifecycle.setState('inactive');
+      permissions.setStatus(name, status);
+      lifecycle.setState(previousState);
+    },
     setLifecycleState: (state) => getControls().lifecycle.setState(state),
     setOnline(isOnline) {
       const { controls, companion } = simulator.getSimulation();

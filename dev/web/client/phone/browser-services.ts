@@ -1,4 +1,10 @@
-import type { BackgroundExecution, DriveAccess, Services, Unsubscribe } from '@portside/core';
+import type {
+  BackgroundExecution,
+  DriveAccess,
+  MountedVolume,
+  Services,
+  Unsubscribe,
+} from '@portside/core';
 import type { Remote } from '../../rpc/channel';
 import { convertToBrowserUri, convertToFileUri, THUMBNAILS_PATH } from '../../rpc/routes';
 
@@ -18,7 +24,7 @@ function adaptDriveAccess(remote: RemoteServices['driveAccess']): DriveAccess {
     ...remote,
     subscribe: adaptSubscription(remote.subscribe),
     async openVolume(bookmarks) {
-      const volume = await remote.openVolume(bookmarks);
+      const volume = (await remote.openVolume(bookmarks)) as Remote<MountedVolume> | null;
       if (!volume) return null;
       const rootUri = convertToBrowserUri(await volume.getFileUri('')).replace(/\/$/, '');
       const getFileUri = (path: string) =>
