@@ -10,7 +10,13 @@ import { Spinner } from './components/Spinner';
 import { ToastHost } from './components/ToastHost';
 import './i18n';
 import { AppNavigator } from './navigation/AppNavigator';
-import { EngineContext, ServicesContext, useServices, ViewsContext } from './stores/contexts';
+import {
+  EngineContext,
+  ResetContext,
+  ServicesContext,
+  useServices,
+  ViewsContext,
+} from './stores/contexts';
 import { useEngineStartup, type EngineStartup } from './stores/use-engine-startup';
 import type { Views } from './views';
 
@@ -61,9 +67,12 @@ function AppContent({ startup }: { startup: EngineStartup }) {
       // The boundary is inside the engine's lifetime, so a failed screen does not stop a transfer.
       return (
         <EngineContext value={startup.engine}>
-          <ErrorBoundary onError={logError}>
-            <AppNavigator />
-          </ErrorBoundary>
+          <ResetContext value={startup.reset}>
+            {' '}
+            <ErrorBoundary onError={logError}>
+              <AppNavigator />
+            </ErrorBoundary>
+          </ResetContext>
         </EngineContext>
       );
   }

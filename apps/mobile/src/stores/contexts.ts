@@ -6,6 +6,7 @@ import { useRequiredContext } from './use-required-context';
 export const ServicesContext = createContext<Services | null>(null);
 export const ViewsContext = createContext<Views | null>(null);
 export const EngineContext = createContext<Engine | null>(null);
+export const ResetContext = createContext<(() => Promise<void>) | null>(null);
 
 export function useServices(): Services {
   return useRequiredContext(ServicesContext, 'ServicesContext');
@@ -17,4 +18,9 @@ export function useViews(): Views {
 
 export function useEngine(): Engine {
   return useRequiredContext(EngineContext, 'EngineContext');
+}
+
+/** Returns the function that erases the app's own data and starts it again, at Onboarding. */
+export function useResetAppData(): () => Promise<void> {
+  return useRequiredContext(ResetContext, 'ResetContext');
 }

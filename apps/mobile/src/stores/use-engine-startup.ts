@@ -1,10 +1,17 @@
-import { createEngine, startAutomation, type Engine, type Services } from '@portside/core';
+import {
+  createEngine,
+  resetAppData,
+  startAutomation,
+  type Engine,
+  type Services,
+} from '@portside/core';
 import { createComputerLink } from '@portside/protocol';
 import { useEffect, useState } from 'react';
 
 export type EngineStartup =
   | { status: 'starting' }
-  | { status: 'ready'; engine: Engine }
+  /** `reset` erases the app's own data, and starts a new engine whether or not that succeeds. */
+  | { status: 'ready'; engine: Engine; reset: () => Promise<void> }
   | { status: 'failed'; retry: () => void };
 
 /** Runs one engine, with its automation, for as long as the calling component is mounted. */
@@ -13,10 +20,16 @@ export function useEngineStartup(services: Services): EngineStartup {
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
+    const restart = () => setAttemptCount(attemptCount + 1);
+
     async function startEngine() {
       const engine = await createEngine(services, createComputerLink(services));
       const stopAutomation = startAutomation(engine);
-      setStartup({ status: 'ready', engine });
+      const reset = () => {
+        stopAutomation();
+        return resetAppData(engine).finally(restart);
+      };
+      setStartup({ status: 'ready', engine, reset });
       return async () => {
         stopAutomation();
         await engine.dispose();
@@ -25,7 +38,7 @@ export function useEngineStartup(services: Services): EngineStartup {
 
     function reportFailure(error: unknown) {
       services.logError(error);
-      setStartup({ status: 'failed', retry: () => setAttemptCount(attemptCount + 1) });
+      setStartup({ status: 'failed', retry: restart });
     }
 
     setStartup({ status: 'starting' });

@@ -15,8 +15,8 @@ const WATCHERS = [
   watchComputer,
 ];
 
-/** Starts everything that the app does by itself. Returns the function that stops it. */
+/** Starts everything that the app does by itself. Returns an idempotent function that stops it. */
 export function startAutomation(engine: Engine): Unsubscribe {
   const subscriptions = WATCHERS.map((startWatcher) => startWatcher(engine));
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return () => subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
 }

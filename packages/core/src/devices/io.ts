@@ -5,6 +5,8 @@ export type FileSource =
   | { kind: 'resource'; assetId: string; resourceId: string; allowsDownload: boolean }
   /** `path` is relative to the app's directory in the Files app. */
   | { kind: 'document'; path: string }
+  /** `byteCount` bytes of no meaning, for measuring a drive's speed. */
+  | { kind: 'filler'; byteCount: number }
   /** Encoded as UTF-8. */
   | { kind: 'text'; text: string };
 
