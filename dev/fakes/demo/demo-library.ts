@@ -23,9 +23,9 @@ export interface DemoLibraryOptions {
   isPlain?: boolean;
 }
 
-/** About 1.3 GB: enough for Panic Mode's smallest target. */
+/** About 1.2 GB: enough for Panic Mode's smallest target. */
 export const DEFAULT_DEMO_LIBRARY: DemoLibraryOptions = {
-  photoCount: 56,
+  photoCount: 36,
   videoByteSizes: [412, 268, 174, 121, 83, 46].map((megabytes) => megabytes * MEGABYTE),
 };
 
