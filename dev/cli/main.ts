@@ -2,12 +2,14 @@ import { Command } from 'commander';
 import { createListCommand } from './commands/list';
 import { createOffloadCommand } from './commands/offload';
 import { createPanicCommand } from './commands/panic';
+import { createSendCommand } from './commands/send';
 import { printDiagnostic } from './output';
 
 const program = new Command('dev:cli')
   .description("Runs Portside's engine on directories. The last line of standard output is JSON.")
   .addCommand(createOffloadCommand())
   .addCommand(createPanicCommand())
+  .addCommand(createSendCommand())
   .addCommand(createListCommand());
 
 try {

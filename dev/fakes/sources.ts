@@ -30,6 +30,7 @@ export function createFakeSources(
 
   const openSource: OpenPhoneSource = async (source, signal, offset) => {
     if (source.kind === 'text') return openTextReader(source.text, offset);
+    if (source.kind === 'filler') return openFillerReader(source.byteCount - (offset ?? 0));
     const isResource = source.kind === 'resource';
     const filePath = isResource ? locateResource(source) : join(documentsDirectory, source.path);
     const reader = await openFileReader(filePath, offset).catch(throwSourceError);
@@ -61,6 +62,18 @@ export function createFakeSources(
   };
 
   return { openSource, sourceReader, controls };
+}
+
+function openFillerReader(byteCount: number): ByteReader {
+  let remainingBytes = byteCount;
+  return {
+    async read(buffer) {
+      const chunk = buffer.subarray(0, remainingBytes).fill(0xa5);
+      remainingBytes -= chunk.length;
+      return chunk.length;
+    },
+    async close() {},
+  };
 }
 
 function throwSourceError(error: unknown): never {

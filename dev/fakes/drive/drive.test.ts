@@ -70,6 +70,12 @@ describe('fake drive', () => {
     expect(await services.driveAccess.openVolume([bookmark])).toMatchObject({ bookmark });
   });
 
+  it('writes a filler of the requested size', async () => {
+    const { volume } = await openDrive();
+    await volume.writeFile({ kind: 'filler', byteCount: 3_000_001 }, 'a', { modifiedAt: 0 });
+    expect(await volume.listDirectory('')).toMatchObject([{ byteSize: 3_000_001 }]);
+  });
+
   it('appends to a file by its URI', async () => {
     const { controls, volume } = await openDrive();
     await controls.drive.appendBytes(volume.getFileUri('a b.mov'), Buffer.from('one '));
