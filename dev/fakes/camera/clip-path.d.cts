@@ -1,0 +1,1 @@
+export function getClipPath(lensType: string): string;
