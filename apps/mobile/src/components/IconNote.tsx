@@ -1,0 +1,38 @@
+import { spacing, type Tone } from '@portside/theme';
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export interface IconNoteProps {
+  icon: LucideIcon;
+  text: string;
+  /** Colours the icon. */
+  tone?: Tone;
+  value?: string;
+}
+
+/** A line of secondary text after a small icon. */
+export function IconNote({ icon, text, tone = 'neutral', value }: IconNoteProps) {
+  return (
+    <View accessible style={styles.note}>
+      <View style={styles.icon}>
+        <Icon icon={icon} size="small" color={tone} />
+      </View>
+      <Text variant="detail" color="secondary" style={styles.text}>
+        {text}
+      </Text>
+      {value && (
+        <Text variant="label" color={tone} isTabular>
+          {value}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { flexDirection: 'row', gap: spacing.sm },
+  icon: { paddingTop: spacing.xxs },
+  text: { flex: 1 },
+});

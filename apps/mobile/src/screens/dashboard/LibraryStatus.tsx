@@ -1,0 +1,64 @@
+import type { OverviewFigures } from '@portside/core';
+import { maxFontScales, spacing } from '@portside/theme';
+import { StyleSheet, View } from 'react-native';
+import { Pill } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { i18n } from '../../i18n';
+import { formatBytes, formatItemCount } from '../../i18n/formatters';
+import { useAccessReason } from './use-backup-action';
+
+interface StatusText {
+  title: string;
+  detail: string;
+  size?: string;
+}
+
+function describeState(state: 'noAccess' | 'scanning' | 'empty'): StatusText {
+  return {
+    title: i18n.t(`dashboard:library.${state}.title`),
+    detail: i18n.t(`dashboard:library.${state}.detail`),
+  };
+}
+
+function describeSize({ notBackedUpBytes, unmeasuredCount }: OverviewFigures): string {
+  const size = formatBytes(notBackedUpBytes);
+  if (unmeasuredCount === 0) return size;
+  if (notBackedUpBytes === 0) return i18n.t('dashboard:library.measuring');
+  return i18n.t('dashboard:library.measuringFrom', { size });
+}
+
+function describeFigures(figures: OverviewFigures | null): StatusText {
+  if (!figures) return describeState('scanning');
+  if (figures.assetCount === 0) return describeState('empty');
+  if (figures.notBackedUpCount === 0) {
+    return {
+      title: i18n.t('dashboard:library.backedUp.title'),
+      detail: i18n.t('dashboard:library.backedUp.detail', { count: figures.assetCount }),
+    };
+  }
+  return {
+    title: formatItemCount(figures.notBackedUpCount),
+    detail: i18n.t('dashboard:library.notBackedUp'),
+    size: describeSize(figures),
+  };
+}
+
+/** The count and size of what has no backup, or why there are none. */
+export function LibraryStatus({ figures }: { figures: OverviewFigures | null }) {
+  const hasAccess = useAccessReason() === undefined;
+  const { title, detail, size } = hasAccess ? describeFigures(figures) : describeState('noAccess');
+  return (
+    <View accessible style={styles.status}>
+      <Text variant="heading" isTabular maxFontSizeMultiplier={maxFontScales.title}>
+        {title}
+      </Text>
+      <Text color="secondary">{detail}</Text>
+      {size && <Pill label={size} tone="amber" style={styles.size} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { gap: spacing.xxs },
+  size: { alignSelf: 'flex-start', marginTop: spacing.xs },
+});

@@ -1,0 +1,34 @@
+import { BATTERY_RESUME_MARGIN_PCT, type PauseReason } from '@portside/core';
+import type { LucideIcon } from 'lucide-react-native';
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import Camera from 'lucide-react-native/icons/camera';
+import Hand from 'lucide-react-native/icons/hand';
+import Moon from 'lucide-react-native/icons/moon';
+import Unplug from 'lucide-react-native/icons/unplug';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { useAnnouncement } from '../../components/use-announcement';
+import { formatPercent } from '../../i18n/formatters';
+import { useSettings } from '../../stores/use-settings';
+
+const ICON_BY_REASON: Record<PauseReason, LucideIcon> = {
+  none: Hand,
+  driveRemoved: Unplug,
+  network: WifiOff,
+  battery: BatteryLow,
+  capture: Camera,
+  background: Moon,
+};
+
+export function PauseBanner({ reason, targetName }: { reason: PauseReason; targetName: string }) {
+  const { t } = useTranslation('transfer');
+  const resumeLevelPct = useSettings().batteryPausePct + BATTERY_RESUME_MARGIN_PCT;
+  const title = t(`paused.${reason}.title`);
+  useAnnouncement(title);
+  const message = t(`paused.${reason}.message`, {
+    name: targetName,
+    resumeLevel: formatPercent(resumeLevelPct / 100),
+  });
+  return <Banner icon={ICON_BY_REASON[reason]} title={title} message={message} />;
+}
