@@ -1,4 +1,4 @@
-import type { SpaceShortfall } from '@portside/core';
+import type { SpaceShortfall, TransferSession } from '@portside/core';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { StatisticGrid } from '../../components/StatisticGrid';
@@ -9,23 +9,29 @@ import { useAction } from '../../stores/use-action';
 
 interface SpaceDecisionProps {
   shortfall: SpaceShortfall;
-  targetName: string;
+  session: TransferSession;
 }
 
-export function SpaceDecision({ shortfall, targetName }: SpaceDecisionProps) {
+/** A restore is short of space on the phone, and a backup on its target. */
+function getKeyPrefix({ kind }: TransferSession) {
+  return kind === 'restore' ? 'space.restore' : 'space.backup';
+}
+
+export function SpaceDecision({ shortfall, session }: SpaceDecisionProps) {
   const { t } = useTranslation('transfer');
+  const prefix = getKeyPrefix(session);
   return (
     <>
       <StatisticGrid
         statistics={[
           { label: t('space.needed'), value: formatBytes(shortfall.requiredBytes) },
-          { label: t('space.free'), value: formatBytes(shortfall.freeBytes), color: 'amber' },
+          { label: t(`${prefix}.free`), value: formatBytes(shortfall.freeBytes), color: 'amber' },
         ]}
       />
       <Text color="secondary">
         {shortfall.fittingItemCount === 0
-          ? t('space.noneFit', { name: targetName })
-          : t('space.someFit', {
+          ? t(`${prefix}.noneFit`, { name: session.targetName })
+          : t(`${prefix}.someFit`, {
               fitting: formatCount(shortfall.fittingItemCount),
               items: formatItemCount(shortfall.itemCount),
               size: formatBytes(shortfall.fittingBytes),
@@ -35,14 +41,17 @@ export function SpaceDecision({ shortfall, targetName }: SpaceDecisionProps) {
   );
 }
 
-export function SpaceActions({ shortfall }: { shortfall: SpaceShortfall }) {
+export function SpaceActions({ shortfall, session }: SpaceDecisionProps) {
   const { t } = useTranslation(['transfer', 'common']);
   const { sessions } = useEngine();
   const cancel = useAction(() => sessions.cancel());
   return (
     <>
       {shortfall.fittingItemCount > 0 && (
-        <Button label={t('space.action')} onPress={() => sessions.acceptPartialCopy()} />
+        <Button
+          label={t(`${getKeyPrefix(session)}.action`)}
+          onPress={() => sessions.acceptPartialCopy()}
+        />
       )}
       <Button
         label={t('common:actions.cancel')}

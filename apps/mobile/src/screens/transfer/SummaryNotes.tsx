@@ -3,8 +3,8 @@ import { spacing } from '@portside/theme';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Info from 'lucide-react-native/icons/info';
 import Unplug from 'lucide-react-native/icons/unplug';
-import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -30,8 +30,8 @@ export function SummaryNotes({ session }: { session: TransferSession }) {
       tone: 'amber',
       text: t('notes.leftOut', { count: itemsLeftOut }),
     });
-  if (session.notes.includes('contactsDenied'))
-    notes.push({ icon: UserX, tone: 'amber', text: t('notes.contactsDenied') });
+  for (const note of new Set(session.notes))
+    notes.push({ icon: Info, tone: 'amber', text: t(`notes.${note}`) });
   if (itemsCloudOnly > 0)
     notes.push({ icon: Cloud, text: t('notes.cloudOnly', { count: itemsCloudOnly }) });
   if (itemsSkipped > 0 && category !== 'verify')

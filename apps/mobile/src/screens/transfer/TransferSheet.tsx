@@ -22,8 +22,8 @@ function getSheetParts(progress: SessionProgress) {
   }
   if (spaceShortfall) {
     return {
-      body: <SpaceDecision shortfall={spaceShortfall} targetName={session.targetName} />,
-      footer: <SpaceActions shortfall={spaceShortfall} />,
+      body: <SpaceDecision shortfall={spaceShortfall} session={session} />,
+      footer: <SpaceActions shortfall={spaceShortfall} session={session} />,
     };
   }
   return {

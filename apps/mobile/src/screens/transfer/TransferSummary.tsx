@@ -2,10 +2,9 @@ import type { TransferItem, TransferSession } from '@portside/core';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { StatisticGrid, type Statistic } from '../../components/StatisticGrid';
+import { StatisticGrid } from '../../components/StatisticGrid';
 import { Text } from '../../components/Text';
-import { i18n } from '../../i18n';
-import { formatBytes, formatCount } from '../../i18n/formatters';
+import { formatBytes } from '../../i18n/formatters';
 import { HELP_TOPIC_BY_ERROR_CODE } from '../../navigation/help-topics';
 import { HelpLink } from '../../navigation/HelpLink';
 import { useEngine } from '../../stores/contexts';
@@ -13,38 +12,12 @@ import { describeResult, getSessionCategory } from '../../stores/session-message
 import { FailureList } from './FailureList';
 import { KeptAssetList } from './KeptAssetList';
 import { PendingDeletionOffer } from './PendingDeletionOffer';
+import { listSessionStatistics } from './session-statistics';
 import { SummaryNotes } from './SummaryNotes';
 
 interface TransferSummaryProps {
   session: TransferSession;
   failures: readonly TransferItem[];
-}
-
-function listStatistics(session: TransferSession): Statistic[] {
-  const category = getSessionCategory(session.kind);
-  const done: Statistic = {
-    label: i18n.t(`transfer:statistics.done.${category}`),
-    value: formatCount(session.itemsDone),
-    color: session.itemsDone > 0 ? 'green' : 'main',
-  };
-  const failed: Statistic = {
-    label: i18n.t(`transfer:statistics.${category === 'verify' ? 'problems' : 'failed'}`),
-    value: formatCount(session.itemsFailed),
-    color: session.itemsFailed > 0 ? 'red' : 'main',
-  };
-  if (category === 'verify') return [done, failed];
-  const skipped = {
-    label: i18n.t('transfer:statistics.skipped'),
-    value: formatCount(session.itemsSkipped),
-  };
-  if (category === 'restore') return [done, skipped, failed];
-  return [
-    done,
-    skipped,
-    failed,
-    { label: i18n.t('transfer:statistics.deleted'), value: formatCount(session.itemsDeleted) },
-    { label: i18n.t('transfer:statistics.freed'), value: formatBytes(session.bytesFreed) },
-  ];
 }
 
 export function TransferSummary({ session, failures }: TransferSummaryProps) {
@@ -56,7 +29,7 @@ export function TransferSummary({ session, failures }: TransferSummaryProps) {
     <>
       <Text>{describeResult(session)}</Text>
       {errorTopicId && <HelpLink topicId={errorTopicId} onNavigate={dismissSummary} />}
-      <StatisticGrid statistics={listStatistics(session)} columnCount={3} />
+      <StatisticGrid statistics={listSessionStatistics(session)} columnCount={3} />
       {session.itemsDeleted > 0 && (
         <Banner
           icon={Trash}
