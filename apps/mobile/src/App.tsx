@@ -68,7 +68,6 @@ function AppContent({ startup }: { startup: EngineStartup }) {
       return (
         <EngineContext value={startup.engine}>
           <ResetContext value={startup.reset}>
-            {' '}
             <ErrorBoundary onError={logError}>
               <AppNavigator />
             </ErrorBoundary>

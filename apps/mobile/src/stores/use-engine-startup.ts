@@ -7,6 +7,7 @@ import {
 } from '@portside/core';
 import { createComputerLink } from '@portside/protocol';
 import { useEffect, useState } from 'react';
+import { watchSessionEnd } from './watch-session-end';
 
 export type EngineStartup =
   | { status: 'starting' }
@@ -24,6 +25,7 @@ export function useEngineStartup(services: Services): EngineStartup {
 
     async function startEngine() {
       const engine = await createEngine(services, createComputerLink(services));
+      const stopWatchingSessions = watchSessionEnd(engine);
       const stopAutomation = startAutomation(engine);
       const reset = () => {
         stopAutomation();
@@ -31,6 +33,7 @@ export function useEngineStartup(services: Services): EngineStartup {
       };
       setStartup({ status: 'ready', engine, reset });
       return async () => {
+        stopWatchingSessions();
         stopAutomation();
         await engine.dispose();
       };

@@ -46,6 +46,19 @@ export const resourceTypeSchema = z.enum([
 ]);
 export type ResourceType = z.infer<typeof resourceTypeSchema>;
 
+const ORIGINAL_TYPES: readonly ResourceType[] = [
+  'photo',
+  'video',
+  'alternatePhoto',
+  'pairedVideo',
+  'audio',
+];
+
+/** True for what the camera produced; false for edits and unknown types. */
+export function isOriginalResource(type: ResourceType): boolean {
+  return ORIGINAL_TYPES.includes(type);
+}
+
 export const assetResourceSchema = z.object({
   /** Identifies the resource within its asset. Opaque outside the `PhotoLibrary`. */
   id: z.string(),

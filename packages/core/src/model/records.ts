@@ -98,7 +98,7 @@ export const transferSessionSchema = z.object({
   /** Size of the items in `itemsDone`. */
   bytesCopied: z.number(),
   bytesFreed: z.number(),
-  notes: z.array(z.enum(['contactsDenied'])),
+  notes: z.array(z.enum(['contactsDenied', 'editsNotRestored'])),
 });
 export type TransferSession = z.infer<typeof transferSessionSchema>;
 

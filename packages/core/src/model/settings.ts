@@ -25,6 +25,8 @@ export const settingsSchema = z.object({
   }),
   downloadCloudOriginals: z.boolean(),
   hasCompletedOnboarding: z.boolean(),
+  /** Browsing shows the local network prompt, so it waits until the user has asked for a computer. */
+  hasRequestedNetworkAccess: z.boolean(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -38,4 +40,5 @@ export const DEFAULT_SETTINGS: Settings = {
   keepOnPhone: { favorites: false, recentDayCount: null },
   downloadCloudOriginals: false,
   hasCompletedOnboarding: false,
+  hasRequestedNetworkAccess: false,
 };
