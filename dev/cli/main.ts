@@ -2,7 +2,9 @@ import { Command } from 'commander';
 import { createListCommand } from './commands/list';
 import { createOffloadCommand } from './commands/offload';
 import { createPanicCommand } from './commands/panic';
+import { createRestoreCommand } from './commands/restore';
 import { createSendCommand } from './commands/send';
+import { createVerifyCommand } from './commands/verify';
 import { printDiagnostic } from './output';
 
 const program = new Command('dev:cli')
@@ -10,6 +12,8 @@ const program = new Command('dev:cli')
   .addCommand(createOffloadCommand())
   .addCommand(createPanicCommand())
   .addCommand(createSendCommand())
+  .addCommand(createRestoreCommand())
+  .addCommand(createVerifyCommand())
   .addCommand(createListCommand());
 
 try {
