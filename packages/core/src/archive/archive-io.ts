@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { v4 as createUuid } from 'uuid';
 import type { DriveVolume } from '../devices/drive-volume';
 import { catchErrorCode, getErrorCode } from '../model/errors';
-import type { FileDigest } from '../model/media';
+import { hasSameDigest, type FileDigest } from '../model/media';
 import { createBatcher } from '../support/batcher';
 import { createKeyedLock } from '../support/keyed-lock';
 import { joinPath } from '../support/paths';
@@ -30,6 +30,8 @@ export class ArchiveIo {
   readonly log: ManifestLog;
   /** Stem keys that an asset has chosen but not yet committed. */
   readonly reservedStems = new Set<string>();
+  /** Files whose last read-back did not match. No deletion may rely on them. */
+  readonly changedPaths = new Set<string>();
   /** Increases with every commit. */
   revision = 0;
 
@@ -79,7 +81,7 @@ export class ArchiveIo {
   async inspectCopy(path: string, expected: FileDigest, context: WorkContext): Promise<CopyState> {
     const actual = await catchErrorCode(this.readBack(path, context), 'notFound', null);
     if (!actual) return 'missing';
-    return actual.sha256 === expected.sha256 ? 'intact' : 'changed';
+    return hasSameDigest(actual, expected) ? 'intact' : 'changed';
   }
 
   /**

@@ -173,6 +173,7 @@ export class Archive {
     );
     return entries
       .filter((entry) => !entry.resources.some((file) => absentPaths.has(file.path)))
+      .filter((entry) => !entry.resources.some((file) => this.io.changedPaths.has(file.path)))
       .map((entry) => entry.assetId);
   }
 

@@ -2,6 +2,7 @@ import { getDirectoryPath, getPathKey, joinPath } from '../support/paths';
 import { settleAll } from '../support/scheduling';
 import type { WorkContext } from '../support/work-context';
 import type { ArchiveIo } from './archive-io';
+import type { ListedFile } from './directory-snapshot';
 import {
   addClashSuffix,
   getAssetStem,
@@ -36,6 +37,8 @@ export async function isIdenticalCopy(
   file: PreparedFile,
 ): Promise<boolean> {
   if (listedFile.byteSize !== file.digest.byteSize) return false;
+  // Another program may have written it, and left its bytes in the system's cache.
+  await io.volume.flush(listedFile.path);
   return (await io.inspectCopy(listedFile.path, file.digest, context)) === 'intact';
 }
 
@@ -55,7 +58,12 @@ export async function matchKnownStem(
   }
 
   const states = await settleAll(
-    matches.map(({ file, path }) => io.inspectCopy(path, file.digest, context)),
+    matches.map(async ({ file, path }) => {
+      const state = await io.inspectCopy(path, file.digest, context);
+      if (state === 'changed') io.changedPaths.add(path);
+      else io.changedPaths.delete(path);
+      return state;
+    }),
   );
   const changedPaths = matches
     .filter((_, index) => states[index] === 'changed')
@@ -69,13 +77,36 @@ export async function matchKnownStem(
 }
 
 /**
- * Reserves a stem that no other asset uses. It prefers that of an identical file with no entry,
+ * The copies of `files` among `listedFiles`, which share one stem. Empty when the stem may be another
+ * asset's: it holds a different file, and not the primary one.
+ */
+async function matchUnindexedStem(
+  scope: PlacementScope,
+  listedFiles: ListedFile[],
+  files: PreparedFile[],
+): Promise<FilePlacement[]> {
+  const unmatchedFiles = new Set(listedFiles);
+  const placements: FilePlacement[] = [];
+  for (const file of files) {
+    for (const listedFile of unmatchedFiles) {
+      if (!(await isIdenticalCopy(scope, listedFile, file))) continue;
+      unmatchedFiles.delete(listedFile);
+      placements.push({ file, path: listedFile.path, isPresent: true });
+      break;
+    }
+  }
+  return placements[0]?.file === files[0] || unmatchedFiles.size === 0 ? placements : [];
+}
+
+/**
+ * Reserves a stem that no other asset uses. It prefers that of identical files with no entry,
  * which an interrupted run or the user has left there. The caller releases the reservation.
  */
 export async function reserveNewStem(
   scope: PlacementScope,
   directory: string,
   primary: PreparedFile,
+  files: PreparedFile[],
 ): Promise<{ stemPath: string; stemKey: string; placements: FilePlacement[] }> {
   const { io, manifest } = scope;
   const snapshot = await io.loadSnapshot(directory);
@@ -88,10 +119,11 @@ export async function reserveNewStem(
     return { stemPath: getStemPath(path), stemKey, placements };
   };
 
-  for (const listedFile of snapshot.findByBaseStem(baseStemPath)) {
-    const { path } = listedFile;
-    if (isClaimed(path) || !(await isIdenticalCopy(scope, listedFile, primary))) continue;
-    if (!isClaimed(path)) return reserveStem(path, [{ file: primary, path, isPresent: true }]);
+  for (const listedFiles of snapshot.findStems(baseStemPath)) {
+    if (listedFiles.some(({ path }) => isClaimed(path))) continue;
+    const placements = await matchUnindexedStem(scope, listedFiles, files);
+    const path = placements[0]?.path;
+    if (path !== undefined && !isClaimed(path)) return reserveStem(path, placements);
   }
   for (let clashIndex = 0; ; clashIndex += 1) {
     const path = getResourcePath(addClashSuffix(baseStemPath, clashIndex), primary, 1);

@@ -14,8 +14,8 @@ export interface ListedFile {
 export interface DirectorySnapshot {
   hasStem(path: string): boolean;
   getFile(path: string): ListedFile | undefined;
-  /** Files whose stem is `stemPath`, with or without a clash suffix. */
-  findByBaseStem(stemPath: string): ListedFile[];
+  /** The files of each stem that is `stemPath`, with or without a clash suffix. */
+  findStems(stemPath: string): ListedFile[][];
 }
 
 /** Creates `directory` if necessary, and lists it. */
@@ -25,24 +25,26 @@ export async function loadDirectorySnapshot(
 ): Promise<DirectorySnapshot> {
   await createFlushedDirectory(volume, directory);
   const filesByStem = new Map<string, ListedFile[]>();
-  const filesByBaseStem = new Map<string, ListedFile[]>();
+  const suffixedKeysByBaseKey = new Map<string, string[]>();
   await forEachSliced(await volume.listDirectory(directory), (entry: DirectoryEntry) => {
     // A directory occupies its name, and its size matches no file.
     const byteSize = entry.isDirectory ? -1 : entry.byteSize;
     const file = { path: joinPath(directory, entry.name), byteSize };
     const stemKey = getStemKey(file.path);
     const baseStemKey = removeClashSuffix(stemKey);
+    if (baseStemKey !== stemKey && !filesByStem.has(stemKey))
+      addToGroup(suffixedKeysByBaseKey, baseStemKey, stemKey);
     addToGroup(filesByStem, stemKey, file);
-    if (baseStemKey !== stemKey) addToGroup(filesByBaseStem, baseStemKey, file);
   });
 
   return {
     hasStem: (path) => filesByStem.has(getStemKey(path)),
     getFile: (path) =>
       filesByStem.get(getStemKey(path))?.find((file) => getPathKey(file.path) === getPathKey(path)),
-    findByBaseStem(stemPath) {
-      const key = getPathKey(stemPath);
-      return [...(filesByStem.get(key) ?? []), ...(filesByBaseStem.get(key) ?? [])];
+    findStems(stemPath) {
+      const baseKey = getPathKey(stemPath);
+      const stemKeys = [baseKey, ...(suffixedKeysByBaseKey.get(baseKey) ?? [])];
+      return stemKeys.map((stemKey) => filesByStem.get(stemKey) ?? []);
     },
   };
 }

@@ -3,7 +3,7 @@ import { getPathKey, splitExtension } from '../support/paths';
 
 /** Control characters, lone surrogates, and what exFAT and Windows refuse. */
 const REFUSED_CHARACTERS = /[\p{Cc}\p{Cs}"*/:<>?\\|]/gu;
-const WINDOWS_DEVICE_NAME = /^(CON|PRN|AUX|NUL|COM\d|LPT\d)(?=\.|$)/i;
+const WINDOWS_DEVICE_NAME = /^(CON|PRN|AUX|NUL|(?:COM|LPT)[\d¹²³])(?=\.|$)/i;
 const EXTENSION = /^\.[A-Za-z0-9]{1,16}$/;
 const EDIT_SUFFIX = /_(edited(_\d+)?)$/i;
 const CLASH_SUFFIX = /_[1-9]\d*$/;

@@ -1,10 +1,10 @@
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import type { DriveVolume } from '../devices/drive-volume';
-import { catchErrorCode, PortsideError } from '../model/errors';
+import { PortsideError } from '../model/errors';
 import { parseJson } from '../support/json';
 import { DRIVE_FORMAT_VERSION, IDENTITY_PATH, TEMPORARY_DIRECTORY } from './layout';
-import { createFlushedDirectory, writeIndexFile } from './volume-files';
+import { catchAbsence, createFlushedDirectory, writeIndexFile } from './volume-files';
 
 const versionSchema = z.object({ formatVersion: z.number() });
 const identitySchema = z.object({
@@ -14,7 +14,7 @@ const identitySchema = z.object({
 
 /** Null when `drive.json` is absent or damaged. Rejects with `formatTooNew` for a later format. */
 export async function readDriveId(volume: DriveVolume): Promise<string | null> {
-  const identity = parseJson(await catchErrorCode(volume.readText(IDENTITY_PATH), 'notFound', ''));
+  const identity = parseJson((await catchAbsence(volume, volume.readText(IDENTITY_PATH))) ?? '');
   const formatVersion = versionSchema.safeParse(identity).data?.formatVersion ?? 0;
   if (formatVersion > DRIVE_FORMAT_VERSION) {
     throw new PortsideError(

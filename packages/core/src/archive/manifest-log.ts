@@ -14,6 +14,11 @@ const LOG_FILENAME = /^\d{1,12}\.jsonl$/;
 const ROTATION_LENGTH = 1_000_000;
 const MAX_LOG_FILE_BYTES = 64_000_000;
 
+/** Undefined for a line that is torn, corrupted or invalid. */
+function parseLine(line: string): ManifestEntry | undefined {
+  return line === '' ? undefined : manifestEntrySchema.safeParse(parseJson(line)).data;
+}
+
 /** The append-only files of `.portside/manifest/`, for one connection. */
 export class ManifestLog {
   private readonly volume: DriveVolume;
@@ -36,8 +41,8 @@ export class ManifestLog {
         );
       }
       await forEachSliced(await this.readLines(path), (line) => {
-        const result = line === '' ? null : manifestEntrySchema.safeParse(parseJson(line));
-        if (result?.success) manifest.apply(result.data);
+        const entry = parseLine(line);
+        if (entry) manifest.apply(entry);
       });
     }
     return manifest;
@@ -56,7 +61,7 @@ export class ManifestLog {
     if (length < ROTATION_LENGTH) this.openFile = { path: file.path, length };
   }
 
-  /** Reads this connection's files back, and returns those of `entries` that they hold intact. */
+  /** Reads this connection's files back, and returns those of `entries` that `load` would find. */
   async findWrittenEntries<Entry extends ManifestEntry>(
     entries: readonly Entry[],
   ): Promise<Entry[]> {
@@ -67,7 +72,7 @@ export class ManifestLog {
       if (!this.writtenPaths.has(path)) continue;
       await forEachSliced(await this.readLines(path), (line) => {
         const entry = entriesByLine.get(line);
-        if (entry) writtenEntries.add(entry);
+        if (entry && parseLine(line)) writtenEntries.add(entry);
       });
     }
     return [...writtenEntries];

@@ -25,13 +25,20 @@ async function completeRename(
   temporaryPath: string,
   candidates: StoredResource[],
 ): Promise<void> {
+  // The run that wrote it may have been killed before its flush.
+  await volume.flush(temporaryPath);
   const { sha256 } = await volume.hashFile(temporaryPath);
-  const file = candidates.find((candidate) => candidate.sha256 === sha256);
-  if (!file) return;
-  const directory = getDirectoryPath(file.path);
-  await createFlushedDirectory(volume, directory);
-  await catchErrorCode(volume.moveFile(temporaryPath, file.path), 'alreadyExists', undefined);
-  await volume.flush(directory);
+  // Several files may have this content, and an earlier temporary file may have become one of them.
+  for (const { path } of candidates.filter((candidate) => candidate.sha256 === sha256)) {
+    const directory = getDirectoryPath(path);
+    await createFlushedDirectory(volume, directory);
+    const result = await catchErrorCode(
+      volume.moveFile(temporaryPath, path),
+      'alreadyExists',
+      'occupied',
+    );
+    if (result !== 'occupied') return volume.flush(directory);
+  }
 }
 
 /**

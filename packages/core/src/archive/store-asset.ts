@@ -82,7 +82,8 @@ async function placeAsset(
         return commitAsset(io, asset, await completePlacements(scope, match, files));
       changedPaths.push(...match.changedPaths);
     }
-    const stem = await reserveNewStem(scope, joinPath(MEDIA_DIRECTORY, asset.month), primary);
+    const directory = joinPath(MEDIA_DIRECTORY, asset.month);
+    const stem = await reserveNewStem(scope, directory, primary, files);
     try {
       return await commitAsset(io, asset, await completePlacements(scope, stem, files));
     } finally {

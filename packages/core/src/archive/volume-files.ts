@@ -8,9 +8,20 @@ import { TEMPORARY_DIRECTORY } from './layout';
 
 type FileLister = (directory: string) => Promise<{ name: string; byteSize: number }[]>;
 
+/** Resolves to null when the path of `operation` does not exist on a volume that is still attached. */
+export async function catchAbsence<Result>(
+  volume: DriveVolume,
+  operation: Promise<Result>,
+): Promise<Result | null> {
+  const result = await catchErrorCode(operation, 'notFound', null);
+  // A removed volume may report `notFound` too. It then rejects this call as well.
+  if (result === null) await volume.getInfo();
+  return result;
+}
+
 /** Regular files of `directory`. Empty when it does not exist. */
 export async function listFiles(volume: DriveVolume, directory: string): Promise<DirectoryEntry[]> {
-  const entries = await catchErrorCode(volume.listDirectory(directory), 'notFound', []);
+  const entries = (await catchAbsence(volume, volume.listDirectory(directory))) ?? [];
   return entries.filter((entry) => !entry.isDirectory);
 }
 

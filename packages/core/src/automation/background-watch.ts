@@ -67,7 +67,8 @@ export function watchBackground(engine: Engine): Unsubscribe {
     if (!isInBackground) return;
     void database.flush();
     // Requested early, because a suspended app gets no chance to ask.
-    if (backgroundBackup && sessions.isBusy) background.scheduleWake().catch(logError);
+    const hasWork = sessions.isBusy || backups.status.getState().unfinishedRequest !== null;
+    if (backgroundBackup && hasWork) background.scheduleWake().catch(logError);
   }
 
   function expireAllowance(): void {
@@ -77,15 +78,19 @@ export function watchBackground(engine: Engine): Unsubscribe {
   }
 
   async function continueInBackground(signal: AbortSignal): Promise<void> {
-    if (!settings.store.getState().backgroundBackup || lifecycle.getState() !== 'background')
-      return;
+    if (!settings.store.getState().backgroundBackup) return;
     await Promise.all([engine.drives.refresh(), engine.computers.refresh()]);
-    sessions.takeSmallestItemsFirst();
-    allowance = 'wake';
+    if (lifecycle.getState() !== 'background') return;
+    // A running activity may have much more time left than a launch has.
+    if (!activity) {
+      allowance = 'wake';
+      backups.resumeInterrupted().catch(logError);
+      sessions.takeSmallestItemsFirst();
+    }
     updateCondition();
-    backups.resumeInterrupted().catch(logError);
     await waitUntilNotWorking(engine, signal);
-    expireAllowance();
+    // Opening the app meanwhile has replaced the launch's time with an activity's.
+    if (allowance === 'wake') expireAllowance();
   }
 
   const subscriptions = [

@@ -55,7 +55,14 @@ export async function backUpAsset(
     };
   });
   const request = { assetId, metadata, month: formatMonthPath(asset.createdAt), files };
-  const stored = await catchErrorCode(target.storeAsset(request, context), 'cloudOnly', null);
+  const storing = catchErrorCode(target.storeAsset(request, context), 'cloudOnly', null);
+  const stored = await storing.catch((error: unknown) => {
+    // The read-back may have found the older copy corrupted, so the next backup must not skip it.
+    const record = records.get(assetId);
+    if (record?.verified && !context.signal.aborted)
+      records.set(assetId, { ...record, verified: false });
+    throw error;
+  });
   if (!stored) {
     await parts.library.saveResources(
       asset,

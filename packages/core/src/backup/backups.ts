@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { runDeletionPhase, type DeletionReport } from '../deletion/deletion-phase';
+import { isDeletionEnabled } from '../deletion/deletion-policy';
 import { PendingDeletion } from '../deletion/pending-deletion';
 import type { EngineParts } from '../engine/engine-parts';
 import { PortsideError } from '../model/errors';
@@ -49,11 +50,12 @@ export class Backups {
     this.parts = parts;
     this.status = status;
     this.pendingDeletion = pendingDeletion;
-    parts.settings.store.subscribe(({ deleteAfterTransfer }) => {
-      const { pending } = pendingDeletion.store.getState();
-      if (!deleteAfterTransfer && pending?.request.deletion === 'bySetting')
-        pendingDeletion.clear();
-    });
+    for (const store of [parts.settings.store, parts.drives.savedDrives, parts.computers.pairing]) {
+      store.subscribe(() => {
+        const { pending } = pendingDeletion.store.getState();
+        if (pending && !this.canDelete(pending.request)) pendingDeletion.clear();
+      });
+    }
   }
 
   static async load(parts: EngineParts): Promise<Backups> {
@@ -122,6 +124,17 @@ export class Backups {
     return { ...progress, deletedAssetIds, keptAssets };
   }
 
+  private savePendingDeletion({ request, deletionCandidates }: BackupRun): void {
+    if (this.canDelete(request))
+      this.pendingDeletion.add(request, [...deletionCandidates.values()]);
+  }
+
+  /** False once Delete After Transfer is off, or the target is forgotten or unpaired. */
+  private canDelete({ deletion, targetId }: Omit<BackupRequest, 'assetIds'>): boolean {
+    const isEnabled = isDeletionEnabled(deletion, this.parts.settings.store.getState());
+    return isEnabled && this.findTarget(targetId) !== null;
+  }
+
   private createJob(
     request: BackupRequest,
     handle: TargetHandle,
@@ -137,7 +150,7 @@ export class Backups {
         for (const copy of options.verifiedCopies) run.deletionCandidates.set(copy.assetId, copy);
         await runCopyPhase(run);
         // Saved before the prompt, so that the deletion still waits after a kill.
-        this.pendingDeletion.add(run.request, [...run.deletionCandidates.values()]);
+        this.savePendingDeletion(run);
         const candidateIds = [...run.deletionCandidates.keys()];
         if (!options.promptsForDeletion) return;
         await runDeletionPhase(run).finally(() => this.pendingDeletion.remove(candidateIds));
@@ -145,7 +158,7 @@ export class Backups {
       },
       finish: async () => {
         if (run) {
-          this.pendingDeletion.add(run.request, [...run.deletionCandidates.values()]);
+          this.savePendingDeletion(run);
           this.lastReport.setState({ sessionId: run.control.sessionId, ...run.report });
         }
         await endTargetSession(handle);

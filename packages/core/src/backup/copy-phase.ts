@@ -70,9 +70,11 @@ async function scanItems(
 }
 
 async function canCopyDuringScan(
-  { parts, handle }: BackupRun,
+  { parts, handle, control }: BackupRun,
   assetCount: number,
 ): Promise<boolean> {
+  // Sorting needs every size.
+  if (control.takesSmallestFirst) return false;
   // Downloads are not bounded by what the phone holds.
   if (parts.settings.store.getState().downloadCloudOriginals) return false;
   const { totalBytes, freeBytes } = await parts.services.phone.getCapacity();
@@ -105,7 +107,9 @@ async function addFittingTasks(
   const { fitting, shortfall } = checkSpace(plannedTasks, capacity);
   if (shortfall) await control.confirmPartialCopy(shortfall);
   control.addCounts({ itemsLeftOut: plannedTasks.length - fitting.length });
-  control.addTasks(fitting.map(({ task }) => task));
+  const tasks = fitting.map(({ task }) => task);
+  if (control.takesSmallestFirst) tasks.sort((left, right) => left.byteSize - right.byteSize);
+  control.addTasks(tasks);
 }
 
 /** Scan, plan, check the space, and copy. */

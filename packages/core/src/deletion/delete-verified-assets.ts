@@ -3,6 +3,7 @@ import type { Services } from '../devices';
 import type { BackupTarget } from '../devices/backup-target';
 import type { PhotoLibrary } from '../devices/photo-library';
 import { hasSameMetadata, type AssetDetails, type AssetSummary } from '../model/media';
+import type { TargetRecords } from '../storage/backup-records';
 import { splitIntoChunks } from '../support/collections';
 import type { TargetHandle } from '../targets/target-handle';
 
@@ -21,6 +22,7 @@ export interface KeptAsset {
 export interface DeletionScope {
   services: Services;
   handle: TargetHandle;
+  records: TargetRecords;
   signal: AbortSignal;
   /** Every frame of each burst. Empty when limited access may be hiding frames. */
   framesByBurstId: ReadonlyMap<string, readonly AssetSummary[]>;
@@ -49,33 +51,39 @@ export async function queryAssets(
   return assets;
 }
 
+/** False after a reconnection, and once Check Drive or a failed copy has unverified the record. */
+export function isReadBackValid(
+  copy: VerifiedCopy,
+  target: BackupTarget,
+  records: TargetRecords,
+): boolean {
+  return copy.target === target && records.get(copy.assetId)?.verified === true;
+}
+
 function findKeepReason(
   copy: VerifiedCopy,
   asset: AssetDetails,
-  target: BackupTarget,
   presentIds: ReadonlySet<string>,
 ): KeepReason | null {
   if (!asset.isDeletable) return 'notDeletable';
   // The metadata includes `modifiedAt`, so this covers an edit as well as a new album.
   if (!hasSameMetadata(asset, copy.metadata)) return 'changed';
-  if (copy.target !== target || !presentIds.has(copy.assetId)) return 'notVerified';
+  if (!presentIds.has(copy.assetId)) return 'notVerified';
   return null;
 }
 
-async function selectDeletableCopies(
+function selectDeletableCopies(
   scope: DeletionScope,
-  target: BackupTarget,
   copies: readonly VerifiedCopy[],
-): Promise<{ deletable: VerifiedCopy[]; kept: KeptAsset[] }> {
-  const presentIds = new Set(await target.verifyAssets(copies));
-  const assets = await queryAssets(scope.services.photoLibrary, copies);
-
+  assets: ReadonlyMap<string, AssetDetails>,
+  presentIds: ReadonlySet<string>,
+): { deletable: VerifiedCopy[]; kept: KeptAsset[] } {
   const kept: KeptAsset[] = [];
   const qualified = new Map<string, { copy: VerifiedCopy; burstId: string | null }>();
   for (const copy of copies) {
     const asset = assets.get(copy.assetId);
     if (!asset || !scope.isRequested(asset)) continue;
-    const reason = findKeepReason(copy, asset, target, presentIds);
+    const reason = findKeepReason(copy, asset, presentIds);
     if (reason) kept.push(describeKeptAsset(copy, reason));
     else qualified.set(copy.assetId, { copy, burstId: asset.burstId });
   }
@@ -103,11 +111,14 @@ export async function deleteVerifiedAssets(
   const target = scope.handle.getTarget();
   if (!target) return { status: 'deferred' };
 
-  const { deletable, kept } = await selectDeletableCopies(scope, target, copies);
-  const isConnected = await target.isConnected();
-  if (!isConnected || lifecycle.getState() !== 'active' || scope.signal.aborted) {
-    return { status: 'deferred' };
-  }
+  const readBackCopies = copies.filter((copy) => isReadBackValid(copy, target, scope.records));
+  const presentIds = new Set(await target.verifyAssets(readBackCopies));
+  if (!(await target.isConnected())) return { status: 'deferred' };
+
+  // The library is queried last: a target can take seconds to answer, and an edit exists only here.
+  const assets = await queryAssets(photoLibrary, copies);
+  if (lifecycle.getState() !== 'active' || scope.signal.aborted) return { status: 'deferred' };
+  const { deletable, kept } = selectDeletableCopies(scope, copies, assets, presentIds);
   if (deletable.length === 0) return { status: 'finished', deleted: [], kept, error: null };
 
   const error = await photoLibrary.deleteAssets(deletable.map((copy) => copy.assetId)).then(

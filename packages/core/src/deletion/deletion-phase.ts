@@ -1,11 +1,14 @@
 import { hasSameFiles } from '../archive/manifest-entry';
 import type { VerifiedCopy } from '../backup/back-up-asset';
 import type { BackupRun } from '../backup/backup-run';
+import type { AppLifecycle } from '../devices/phone';
 import { hasSameMetadata, sumByteSizes } from '../model/media';
+import type { TargetRecords } from '../storage/backup-records';
 import { requireTarget } from '../targets/target-handle';
 import {
   deleteVerifiedAssets,
   describeKeptAsset,
+  isReadBackValid,
   queryAssets,
   type DeletionScope,
   type KeptAsset,
@@ -17,15 +20,31 @@ export interface DeletionReport {
   keptAssets: KeptAsset[];
 }
 
-/** Stores again each asset that was verified on an earlier connection, or has changed since. */
-async function renewStaleCopies(run: BackupRun): Promise<void> {
+/** A system prompt leaves the app `inactive` for a moment after it closes. */
+function waitWhileInactive(lifecycle: AppLifecycle, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const checkState = () => {
+      if (lifecycle.getState() === 'inactive' && !signal.aborted) return;
+      unsubscribe();
+      signal.removeEventListener('abort', checkState);
+      resolve();
+    };
+    const unsubscribe = lifecycle.subscribe(checkState);
+    signal.addEventListener('abort', checkState);
+    checkState();
+  });
+}
+
+/** Stores again each asset whose read-back is no longer valid, or that has changed since. */
+async function renewStaleCopies(run: BackupRun, records: TargetRecords): Promise<void> {
   const { control, handle, parts } = run;
   const copies = [...run.deletionCandidates.values()];
   const assets = await control.runStep(() => queryAssets(parts.services.photoLibrary, copies));
   const target = await control.runStep(async () => requireTarget(handle));
   const staleCopies = copies.filter((copy) => {
     const asset = assets.get(copy.assetId);
-    return asset && (copy.target !== target || !hasSameMetadata(asset, copy.metadata));
+    if (!asset) return false;
+    return !isReadBackValid(copy, target, records) || !hasSameMetadata(asset, copy.metadata);
   });
   if (staleCopies.length === 0) return;
 
@@ -68,39 +87,41 @@ async function recordDeletions(run: BackupRun, deleted: VerifiedCopy[]): Promise
   }
 }
 
+/** Declining one prompt answers the later ones too. */
+function declineRemaining({ deletionCandidates, report }: BackupRun): void {
+  deletionCandidates.forEach((copy) => report.keptAssets.push(describeKeptAsset(copy, 'declined')));
+  deletionCandidates.clear();
+}
+
 /** Whatever it cannot ask about stays in `run.deletionCandidates`, and then waits for the user. */
 export async function runDeletionPhase(run: BackupRun): Promise<void> {
   const { control, handle, parts } = run;
   const { services, library } = parts;
   if (run.deletionCandidates.size === 0 || services.lifecycle.getState() === 'background') return;
 
-  await renewStaleCopies(run);
+  const records = await parts.records.loadTarget(handle.id);
+  await renewStaleCopies(run, records);
   control.setPhase('deleting');
   const assets = await control.runStep(() => library.listAssets());
   const hasFullAccess = library.store.getState().access === 'granted';
   const scope: DeletionScope = {
     services,
     handle,
+    records,
     signal: control.signal,
     framesByBurstId: groupBurstFrames(hasFullAccess ? assets : []),
     isRequested: (asset) => run.isDeletionRequested(asset),
   };
 
-  let isDeclined = false;
-  for (const copies of splitIntoPrompts(
-    [...run.deletionCandidates.values()],
-    scope.framesByBurstId,
-  )) {
-    if (isDeclined) {
-      run.report.keptAssets.push(...copies.map((copy) => describeKeptAsset(copy, 'declined')));
-    } else {
-      const result = await control.runStep(() => deleteVerifiedAssets(scope, copies));
-      if (result.status === 'deferred') return;
-      await recordDeletions(run, result.deleted);
-      run.report.keptAssets.push(...result.kept);
-      if (result.error) throw result.error;
-      isDeclined = result.kept.some((asset) => asset.reason === 'declined');
-    }
+  const candidates = [...run.deletionCandidates.values()];
+  for (const copies of splitIntoPrompts(candidates, scope.framesByBurstId)) {
+    await waitWhileInactive(services.lifecycle, control.signal);
+    const result = await control.runStep(() => deleteVerifiedAssets(scope, copies));
+    if (result.status === 'deferred') return;
     copies.forEach((copy) => run.deletionCandidates.delete(copy.assetId));
+    run.report.keptAssets.push(...result.kept);
+    await recordDeletions(run, result.deleted);
+    if (result.error) throw result.error;
+    if (result.kept.some((asset) => asset.reason === 'declined')) return declineRemaining(run);
   }
 }

@@ -84,13 +84,16 @@ export class LibraryScanner {
       const resources = getResources(asset);
       return resources === null || (rechecksCloudOnly && isCloudOnly(resources));
     };
+    // Read before the lookup, during which a copy may replace the cache entry of an edited asset.
+    const createItems = async () => {
+      const cachedResources = new Map(assets.map((asset) => [asset, getResources(asset)]));
+      const lookedUpResources = await this.lookUp(assets.filter(needsLookup));
+      return [...new Map([...cachedResources, ...lookedUpResources])].flatMap(
+        ([asset, resources]) => (resources ? [createMediaItem(asset, resources)] : []),
+      );
+    };
     // The filter runs again inside the queue, because another caller may have looked them up by then.
-    if (assets.some(needsLookup))
-      await this.limitLookups(() => this.lookUp(assets.filter(needsLookup)));
-    return assets.flatMap((asset) => {
-      const resources = getResources(asset);
-      return resources ? [createMediaItem(asset, resources)] : [];
-    });
+    return assets.some(needsLookup) ? this.limitLookups(createItems) : createItems();
   }
 
   /** Looks up every listed asset that is not cached. Stops when a newer listing replaces this one. */
@@ -133,8 +136,8 @@ export class LibraryScanner {
     );
   }
 
-  private async lookUp(assets: AssetSummary[]): Promise<void> {
-    if (assets.length === 0) return;
+  private async lookUp(assets: AssetSummary[]): Promise<[AssetSummary, AssetResource[] | null][]> {
+    if (assets.length === 0) return [];
     const results = await this.services.photoLibrary.getResources(
       assets.map((asset) => asset.assetId),
     );
@@ -145,6 +148,7 @@ export class LibraryScanner {
       else cache.delete(assetId);
     });
     this.store.setState(({ lookupRevision }) => ({ lookupRevision: lookupRevision + 1 }));
+    return assets.map((asset, index) => [asset, results[index] ?? null]);
   }
 
   private async runListing(): Promise<readonly AssetSummary[]> {

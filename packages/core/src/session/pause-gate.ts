@@ -1,3 +1,4 @@
+import type { BackupTarget } from '../devices/backup-target';
 import { getErrorCode } from '../model/errors';
 import { pauseReasonSchema, type PauseReason } from '../model/records';
 import { DISCONNECTION_REASONS, type TargetHandle } from '../targets/target-handle';
@@ -15,7 +16,8 @@ export class PauseGate {
   private readonly cancellation = new AbortController();
   private readonly runningAttempts = new Set<AbortController>();
   private waiters: (() => void)[] = [];
-  private reconnectionCount = 0;
+  /** Since the last step that succeeded. Concurrent steps lose the same one. */
+  private readonly lostConnections = new Set<BackupTarget | null>();
 
   constructor(target: TargetHandle, onChange: () => void) {
     this.target = target;
@@ -64,16 +66,16 @@ export class PauseGate {
     this.runningAttempts.add(controller);
     try {
       const result = await step(controller.signal);
-      this.reconnectionCount = 0;
+      this.lostConnections.clear();
       return { isInterrupted: false, result };
     } catch (error) {
       if (controller.signal.aborted) return { isInterrupted: true };
       // The errors of an unplugged drive are not documented, so every failure checks the target.
       await this.target.refresh();
       if (this.target.getTarget() !== connection) {
-        this.reconnectionCount += 1;
+        this.lostConnections.add(connection);
         const isReconnected = this.target.getTarget() !== null;
-        if (isReconnected && this.reconnectionCount > MAX_CONSECUTIVE_RECONNECTIONS) throw error;
+        if (isReconnected && this.lostConnections.size > MAX_CONSECUTIVE_RECONNECTIONS) throw error;
         return { isInterrupted: true };
       }
       if (getErrorCode(error) === 'network') this.setReason('network', true);

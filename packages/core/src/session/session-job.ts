@@ -37,6 +37,8 @@ export interface SessionControl {
   readonly sessionId: string;
   /** Aborts on Cancel. */
   readonly signal: AbortSignal;
+  /** True for a short run in the background, in which a large item would never finish. */
+  readonly takesSmallestFirst: boolean;
   /** Runs `step` while the session is not paused, again if a pause or a reconnection interrupts it. */
   runStep<Result>(step: (signal: AbortSignal) => Promise<Result>): Promise<Result>;
   /** The tasks start at once. */

@@ -54,7 +54,8 @@ export function isSessionReportable(session: TransferSession, isUserInitiated: b
 export class SessionRun implements SessionControl {
   readonly job: SessionJob;
   readonly gate: PauseGate;
-  readonly pool: TaskPool;
+  takesSmallestFirst = false;
+  private readonly pool: TaskPool;
   private readonly dependencies: RunDependencies;
   private readonly tally: SessionTally;
   private readonly itemLog: PersistentMap<TransferItem>;
@@ -161,6 +162,11 @@ export class SessionRun implements SessionControl {
     this.spaceDecision = null;
     throwIfCancelled(this.signal);
     this.setPhase('preparing');
+  }
+
+  takeSmallestItemsFirst(): void {
+    this.takesSmallestFirst = true;
+    this.pool.sortSmallestFirst();
   }
 
   acceptPartialCopy(): void {

@@ -83,7 +83,7 @@ export class Sessions {
 
   /** For a short run in the background, in which a large item would never finish. */
   takeSmallestItemsFirst(): void {
-    this.active?.run.pool.sortSmallestFirst();
+    this.active?.run.takeSmallestItemsFirst();
   }
 
   private async executeRun(run: SessionRun): Promise<SessionProgress> {

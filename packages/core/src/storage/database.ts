@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { KeyValueStorage } from '../devices/phone';
 import { PortsideError } from '../model/errors';
+import { createBatcher } from '../support/batcher';
 import { parseJson } from '../support/json';
 
 export const RECORD_FORMAT_VERSION = 1;
@@ -12,6 +13,8 @@ const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });
 export class Database {
   /** `hasSaveFailed` holds until a later save succeeds. */
   readonly store = createStore(() => ({ hasSaveFailed: false }));
+  /** Resolves to whether every change so far is saved. */
+  readonly flush = createBatcher<void, boolean>(() => this.runWriters());
   private readonly storage: KeyValueStorage;
   private readonly logError: (error: unknown) => void;
   private readonly unsavedWriters = new Set<() => Promise<boolean>>();
@@ -60,19 +63,18 @@ export class Database {
     this.unsavedWriters.add(save);
   }
 
-  /** Resolves to whether every change so far is saved. */
-  async flush(): Promise<boolean> {
+  /** Saves every change, then refuses further writes. */
+  async close(): Promise<void> {
+    await this.flush();
+    this.isClosed = true;
+  }
+
+  private async runWriters(): Promise<boolean> {
     const writers = [...this.unsavedWriters];
     this.unsavedWriters.clear();
     const results = await Promise.all(writers.map((save) => save()));
     writers.filter((_, index) => !results[index]).forEach((save) => this.markUnsaved(save));
     return results.every(Boolean);
-  }
-
-  /** Saves every change, then refuses further writes. */
-  async close(): Promise<void> {
-    await this.flush();
-    this.isClosed = true;
   }
 
   private async attemptSave(save: () => Promise<void>): Promise<boolean> {

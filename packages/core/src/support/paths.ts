@@ -19,5 +19,6 @@ export function splitExtension(path: string): { stem: string; extension: string 
 
 /** Equal for paths that a case-insensitive or normalising filesystem treats as the same. */
 export function getPathKey(path: string): string {
-  return path.normalize('NFC').toUpperCase();
+  // Upper case alone keeps `ẞ` apart from `ß`, and lower case alone `ς` from `σ`.
+  return path.normalize('NFC').toLowerCase().toUpperCase();
 }

@@ -15,7 +15,7 @@ import { PortsideError } from '../model/errors';
 import { sortResources, type MediaItem } from '../model/media';
 import type { BackupRecords } from '../storage/backup-records';
 import { createBatcher } from '../support/batcher';
-import { forEachSliced } from '../support/scheduling';
+import { forEachSliced, getOrLoad } from '../support/scheduling';
 
 export interface DriveDependencies {
   installationId: string;
@@ -35,7 +35,10 @@ export class DriveConnection implements BackupTarget {
   readonly synchronizeRecords = createBatcher<void, void>(() => this.rebuildStaleRecords());
 
   private readonly dependencies: DriveDependencies;
+  private readonly firstSynchronization = new Map<'records', Promise<void>>();
   private knownSignature: string | null;
+  /** True once the phone's records have been compared with this connection's manifest. */
+  private isSynchronized = false;
 
   private constructor(
     volume: MountedVolume,
@@ -75,6 +78,8 @@ export class DriveConnection implements BackupTarget {
   /** Also to be called after any write outside a session, once the records match it. */
   async endSession(): Promise<void> {
     await this.archive.updateChecksums();
+    // The signature vouches for the records, and would suppress the rebuild that they may need.
+    if (!this.isSynchronized) return;
     this.knownSignature = await this.archive.readIndexSignature();
     await this.dependencies.records.saveSignature(this.driveId, this.knownSignature);
   }
@@ -94,6 +99,8 @@ export class DriveConnection implements BackupTarget {
   }
 
   async storeAsset(request: AssetCopyRequest, context: CopyContext): Promise<StoredAsset> {
+    // A session that resumes on this connection must not place files during a rebuild.
+    await getOrLoad(this.firstSynchronization, 'records', this.synchronizeRecords);
     const { installationId } = this.dependencies;
     const { createdAt } = request.metadata;
     const files = request.files.map((file) => this.createIncomingFile(file, createdAt, context));
@@ -128,10 +135,12 @@ export class DriveConnection implements BackupTarget {
   }
 
   private async rebuildStaleRecords(): Promise<void> {
-    if ((await this.archive.readIndexSignature()) === this.knownSignature) return;
+    this.isSynchronized = (await this.archive.readIndexSignature()) === this.knownSignature;
+    if (this.isSynchronized) return;
     const { records, installationId } = this.dependencies;
     this.archive.invalidate();
     await records.rebuild(this.driveId, await this.archive.loadManifest(), installationId);
+    this.isSynchronized = true;
     await this.endSession();
   }
 }
