@@ -1,5 +1,6 @@
 import {
   catchErrorCode,
+  checkByteCount,
   extractMetadata,
   getErrorCode,
   PortsideError,
@@ -41,12 +42,7 @@ async function hashFile(
   const digest = await context.readSource((options) =>
     sourceReader.hashSource(file.source, options),
   );
-  if (digest.byteSize === (file.byteSize ?? Math.max(digest.byteSize, 1)))
-    return { ...file, ...digest };
-  throw new PortsideError(
-    'sourceTruncated',
-    `${file.filename} ended after ${digest.byteSize} bytes`,
-  );
+  return { ...file, ...checkByteCount(file, digest) };
 }
 
 function listMissingRanges(status: AssetStatus, files: HashedFile[]): UploadRange[] {

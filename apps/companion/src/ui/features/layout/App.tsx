@@ -43,7 +43,7 @@ export function App() {
         <Warnings state={state} />
         <page.Content state={state} />
       </main>
-      {state.pairing.kind === 'pin' && <PinDialog {...state.pairing} />}
+      {state.pairing.kind === 'pin' && <PinDialog key={state.pairing.pin} {...state.pairing} />}
     </div>
   );
 }

@@ -1,7 +1,7 @@
 import { sizes } from '@portside/theme';
 import { useTranslation } from 'react-i18next';
 import type { CompanionState } from '../../../state';
-import iconUrl from '../../icon.svg';
+import iconUrl from '../../../../../mobile/ios/app-icon.svg';
 import styles from './layout.module.css';
 import { PAGES, type Page } from './pages';
 

@@ -50,6 +50,7 @@
 
 .brand img {
   width: var(--size-tile-small);
+  border-radius: var(--radius-small);
 }
 
 .brand p {
