@@ -1,0 +1,110 @@
+import {
+  getDirectoryPath,
+  getFilename,
+  isMediaItem,
+  measureStorage,
+  type DriveConnection,
+} from '@portside/core';
+import { useNavigation } from '@react-navigation/native';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import List from 'lucide-react-native/icons/list';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { formatItemCount } from '../../i18n/formatters';
+import { useDirectoryListing, useDriveQuery } from '../../stores/use-drive-query';
+import { Breadcrumbs } from './Breadcrumbs';
+import { DirectoryList, type ListLayout } from './DirectoryList';
+import { DirectoryPlaceholder } from './DirectoryPlaceholder';
+import { DriveSummary } from './DriveSummary';
+import { RestoreBar } from './RestoreBar';
+import { useSelection } from './use-selection';
+
+interface DriveBrowserProps {
+  connection: DriveConnection;
+  directory: string;
+  onOpenDirectory: (directory: string) => void;
+}
+
+export function DriveBrowser({ connection, directory, onOpenDirectory }: DriveBrowserProps) {
+  const { t } = useTranslation(['drive', 'common']);
+  const navigation = useNavigation();
+  const query = useDirectoryListing(connection, directory);
+  const storage = useDriveQuery(
+    useCallback(
+      ({ signal }: { signal: AbortSignal }) => measureStorage(connection.volume, signal),
+      [connection],
+    ),
+  );
+  const selection = useSelection(directory);
+  const [chosenLayout, setChosenLayout] = useState<ListLayout>('grid');
+
+  const listing = query.value;
+  const mediaPaths = useMemo(
+    () => listing?.items.filter(isMediaItem).map((item) => item.path) ?? [],
+    [listing],
+  );
+  const directories = listing?.directories ?? [];
+  const canRestore = directories.length + mediaPaths.length > 0;
+  const layout = mediaPaths.length > 0 ? chosenLayout : 'list';
+  const isRoot = directory === '';
+  const driveName = connection.info.name;
+  const itemCount = directories.length + (listing?.items.length ?? 0);
+
+  const header = selection.paths
+    ? { title: t('selection.title', { count: selection.paths.size }) }
+    : isRoot
+      ? { title: t('title') }
+      : {
+          title: getFilename(directory),
+          subtitle: listing ? formatItemCount(itemCount) : undefined,
+          onBack: () => onOpenDirectory(getDirectoryPath(directory)),
+        };
+  const actions = canRestore && (
+    <>
+      {mediaPaths.length > 0 && !selection.paths && (
+        <IconButton
+          icon={layout === 'grid' ? List : LayoutGrid}
+          label={t(layout === 'grid' ? 'showList' : 'showGrid')}
+          onPress={() => setChosenLayout(layout === 'grid' ? 'list' : 'grid')}
+        />
+      )}
+      <Button
+        label={t(selection.paths ? 'common:actions.cancel' : 'selection.start')}
+        variant="secondary"
+        isCompact
+        onPress={() => selection.setPaths(selection.paths ? null : [])}
+      />
+    </>
+  );
+  const footer = canRestore && (
+    <RestoreBar
+      driveId={connection.driveId}
+      directory={directory}
+      name={isRoot ? driveName : getFilename(directory)}
+      contents={{ directories, itemPaths: mediaPaths }}
+      selection={selection}
+    />
+  );
+
+  return (
+    <Screen isScrollable={false} {...header} actions={actions} footer={footer}>
+      {!isRoot && (
+        <Breadcrumbs driveName={driveName} directory={directory} onOpen={onOpenDirectory} />
+      )}
+      <DirectoryList
+        key={`${directory}/${layout}`}
+        listing={listing}
+        layout={layout}
+        selection={selection}
+        hasFooter={canRestore}
+        header={isRoot ? <DriveSummary connection={connection} breakdown={storage.value} /> : null}
+        placeholder={<DirectoryPlaceholder query={query} isRoot={isRoot} />}
+        onOpenDirectory={onOpenDirectory}
+        onOpenItem={(path) => navigation.navigate('Preview', { directory, path })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import type { DriveConnection, StorageBreakdown } from '@portside/core';
+import { spacing } from '@portside/theme';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Card } from '../../components/Card';
+import { RowContent } from '../../components/RowContent';
+import { Separator } from '../../components/Separator';
+import { StorageBar } from '../../components/StorageBar';
+import { useTheme } from '../../components/theme';
+import { formatBytes } from '../../i18n/formatters';
+import { useEngine } from '../../stores/contexts';
+import { CheckStatus } from './CheckStatus';
+import { DamageNotice } from './DamageNotice';
+
+const CATEGORIES = ['photos', 'videos', 'contacts', 'other', 'free'] as const;
+
+interface DriveSummaryProps {
+  connection: DriveConnection;
+  /** Null while the files are being counted. */
+  breakdown: StorageBreakdown | null;
+}
+
+export function DriveSummary({ connection: { driveId, info }, breakdown }: DriveSummaryProps) {
+  const { t } = useTranslation('drive');
+  const { storage } = useTheme();
+  const drive = useStore(useEngine().drives.savedDrives, (saved) => saved[driveId]);
+  const freeBytes = breakdown?.free ?? drive?.freeBytes ?? info.freeBytes;
+  const segments = breakdown
+    ? CATEGORIES.map((category) => ({
+        label: t(`storage.${category}`),
+        byteCount: breakdown[category],
+        color: storage[category],
+      }))
+    : [
+        { label: t('storage.used'), byteCount: info.totalBytes - freeBytes, color: storage.other },
+        { label: t('storage.free'), byteCount: freeBytes, color: storage.free },
+      ];
+
+  return (
+    <View style={styles.summary}>
+      <DamageNotice driveId={driveId} />
+      <Card>
+        <View style={styles.title}>
+          <RowContent
+            icon={HardDrive}
+            title={info.name}
+            subtitle={t('storage.freeOfTotal', {
+              free: formatBytes(freeBytes),
+              total: formatBytes(info.totalBytes),
+            })}
+            pill={info.isReadOnly ? { label: t('storage.readOnly'), tone: 'amber' } : undefined}
+          />
+        </View>
+        <StorageBar label={t('storage.label')} segments={segments} />
+        <Separator />
+        <CheckStatus driveId={driveId} lastCheckedAt={drive?.lastCheckedAt ?? null} />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.xxs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});
