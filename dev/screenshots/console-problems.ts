@@ -10,7 +10,7 @@ const BROWSER_ONLY_WARNINGS = [
 /** Calls `listener` for each uncaught error, and each error or warning on the console. */
 export function watchConsole(page: Page, listener: (message: string) => void): void {
   page.on('pageerror', (error) =>
-    listener(`uncaught ${error.stack?.split('\n', 4).join('\n') ?? error}`),
+    listener(`uncaught ${error.stack?.split('\n', 4).join('\n') || error}`),
   );
   page.on('console', (message) => {
     const text = message.text();

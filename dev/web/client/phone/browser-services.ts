@@ -7,6 +7,7 @@ import type {
 } from '@portside/core';
 import type { Remote } from '../../rpc/channel';
 import { convertToBrowserUri, convertToFileUri, THUMBNAILS_PATH } from '../../rpc/routes';
+import { connectViewfinder } from '../Viewfinder';
 
 type RemoteServices = Remote<Services>;
 
@@ -93,12 +94,12 @@ export async function createBrowserServices(remote: RemoteServices): Promise<Ser
         return { ...thumbnail, uri: convertToBrowserUri(thumbnail.uri) };
       },
     },
-    camera: {
+    camera: connectViewfinder({
       ...camera,
       takePhoto: (uri) => camera.takePhoto(convertToFileUri(uri)),
       startRecording: (uri, maxFileBytes) =>
         camera.startRecording(convertToFileUri(uri), maxFileBytes),
-    },
+    }),
     logError: (error) => console.info('The app logged an error:', error),
   };
 }
