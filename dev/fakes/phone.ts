@@ -1,6 +1,7 @@
 import { join, resolve } from 'node:path';
 import type { Contact, Services, StorageCapacity } from '@portside/core';
 import { createFakeBackground } from './background';
+import { createFakeCamera } from './camera';
 import { createFakeBattery, createFakeLifecycle, createFakePhoneInfo } from './device-state';
 import { createFakeDrive } from './drive';
 import type { DriveSettings } from './drive/settings';
@@ -68,6 +69,7 @@ export function createFakePhone(options: FakePhoneOptions) {
     onChange,
   });
   if (options.driveDirectory !== undefined) drive.controls.plug();
+  const camera = createFakeCamera(drive.controls, onChange);
   const storage = createFakeStorage(stateDirectory);
   const phone = createFakePhoneInfo(name, capacity, onChange);
   const battery = createFakeBattery(onChange);
@@ -79,7 +81,7 @@ export function createFakePhone(options: FakePhoneOptions) {
   const network = createFakeTransport(sources.openSource);
   const discovery = createFakeDiscovery(onChange);
 
-  const services: Omit<Services, 'camera'> = {
+  const services: Services = {
     driveAccess: drive.driveAccess,
     photoLibrary: library.photoLibrary,
     sourceReader: sources.sourceReader,
@@ -94,6 +96,7 @@ export function createFakePhone(options: FakePhoneOptions) {
     mediaInspector: createFakeMediaInspector(join(stateDirectory, 'thumbnails')),
     contacts: contacts.contacts,
     documents: documents.documents,
+    camera: camera.camera,
     transport: network.transport,
     discovery: discovery.discovery,
     logError(error) {
@@ -116,6 +119,7 @@ export function createFakePhone(options: FakePhoneOptions) {
     ...feedback.controls,
     contacts: contacts.controls,
     documents: documents.controls,
+    camera: camera.controls,
     network: network.controls,
     discovery: discovery.controls,
     getLoggedErrors: () => [...loggedErrors],
@@ -123,6 +127,7 @@ export function createFakePhone(options: FakePhoneOptions) {
     subscribe,
     /** Ends drive operations and connections, so that the process can exit. */
     dispose() {
+      camera.controls.failRecording();
       drive.controls.remove();
       network.controls.closeConnections();
     },
