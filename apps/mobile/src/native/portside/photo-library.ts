@@ -1,24 +1,15 @@
 import {
   catchErrorCode,
   getErrorCode,
+  isOriginalResource,
   PortsideError,
   type AssetResource,
   type ImportRequest,
   type PhotoLibrary,
-  type ResourceType,
 } from '@portside/core';
 import { NativePhotos, type NativeResource } from 'portside-native';
 import { callNative } from './native-call';
 import { decodeResourceType, encodeResourceType } from './resource-types';
-
-/** What the camera wrote, as opposed to what an edit added. */
-const ORIGINAL_TYPES: readonly ResourceType[] = [
-  'photo',
-  'video',
-  'alternatePhoto',
-  'pairedVideo',
-  'audio',
-];
 
 function decodeResource({ typeCode, ...resource }: NativeResource): AssetResource {
   return { ...resource, type: decodeResourceType(typeCode) };
@@ -39,7 +30,7 @@ async function createAsset({ resources, metadata }: ImportRequest): Promise<stri
 /** Photos may refuse the resources of an edit. The originals alone then make an unedited asset. */
 async function importAsset(request: ImportRequest): Promise<string> {
   const resources = request.resources.filter(({ type }) => encodeResourceType(type) !== null);
-  const originals = resources.filter(({ type }) => ORIGINAL_TYPES.includes(type));
+  const originals = resources.filter(({ type }) => isOriginalResource(type));
   try {
     return await createAsset({ ...request, resources });
   } catch (error) {
