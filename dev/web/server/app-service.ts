@@ -21,7 +21,7 @@ export function createAppServices(
   closeSignal.addEventListener('abort', () => {
     while (controls.prompts.getPending()) controls.prompts.answer('decline');
     controls.network.closeConnections();
-    void services.camera?.stop();
+    void services.camera.stop();
   });
 
   return {

@@ -43,7 +43,7 @@ export async function startSimulation(options: SimulationOptions): Promise<Simul
 
   return {
     options,
-    services: services as Services,
+    services,
     controls,
     companion,
     async getCompanionUrl() {
