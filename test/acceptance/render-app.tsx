@@ -23,6 +23,11 @@ const views: Views = {
 
 const temporaryDirectories: string[] = [];
 
+// The engine updates the screen whenever its I/O completes, which no `act` scope can enclose.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(async () => {
   await cleanupAsync();
   for (const directory of temporaryDirectories.splice(0)) {

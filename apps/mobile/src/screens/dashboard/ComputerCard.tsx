@@ -3,7 +3,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Laptop from 'lucide-react-native/icons/laptop';
 import Wifi from 'lucide-react-native/icons/wifi';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
@@ -14,6 +14,7 @@ import { IconButton } from '../../components/IconButton';
 import { formatTimeAgo } from '../../i18n/formatters';
 import { useEngine, useServices } from '../../stores/contexts';
 import { useAction } from '../../stores/use-action';
+import { useSettings } from '../../stores/use-settings';
 import { useOnlineComputer } from '../../stores/use-targets';
 import { ErrorBanner } from './ErrorBanner';
 import { useComputerBackup } from './use-backup-action';
@@ -27,11 +28,11 @@ export function ComputerCard({ now }: { now: number }) {
 
 function NoComputer() {
   const { t } = useTranslation('dashboard');
-  const { computers } = useEngine();
+  const { computers, settings } = useEngine();
   const { discovery } = useServices();
   const navigation = useNavigation();
   const send = useComputerBackup();
-  const [hasRequestedNetworkAccess, setHasRequestedNetworkAccess] = useState(false);
+  const { hasRequestedNetworkAccess } = useSettings();
   const discoveredName = useStore(computers.store, (state) => state.discovered[0]?.displayName);
   // Browsing shows the system's local network prompt, so it waits until the user has asked to pair.
   useFocusEffect(
@@ -42,7 +43,7 @@ function NoComputer() {
   );
   const startPairing = useAction(async () => {
     if (!hasRequestedNetworkAccess) await discovery.requestAccess();
-    setHasRequestedNetworkAccess(true);
+    settings.update({ hasRequestedNetworkAccess: true });
     navigation.navigate('PairComputer');
   });
 

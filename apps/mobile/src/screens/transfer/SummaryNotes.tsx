@@ -13,7 +13,13 @@ import { useEngine } from '../../stores/contexts';
 import { getSessionCategory } from '../../stores/session-messages';
 import { useAttachedDrive } from '../../stores/use-targets';
 
-export function SummaryNotes({ session }: { session: TransferSession }) {
+interface SummaryNotesProps {
+  session: TransferSession;
+  /** For a session in History, which says nothing about the drive's present state. */
+  isPast?: boolean;
+}
+
+export function SummaryNotes({ session, isPast }: SummaryNotesProps) {
   const { t } = useTranslation('transfer');
   const { itemsSkipped, itemsLeftOut, itemsCloudOnly, targetId, targetName } = session;
   const category = getSessionCategory(session.kind);
@@ -37,7 +43,7 @@ export function SummaryNotes({ session }: { session: TransferSession }) {
   if (itemsSkipped > 0 && category !== 'verify')
     notes.push({ icon: CopyCheck, text: t(`notes.skipped.${category}`, { name: targetName }) });
   // After an error, the last writes may not have been flushed.
-  if (isAttached && !isNeededForDeletion && session.errorCode === null)
+  if (!isPast && isAttached && !isNeededForDeletion && session.errorCode === null)
     notes.push({ icon: Unplug, tone: 'green', text: t('notes.safeToUnplug') });
 
   if (notes.length === 0) return null;

@@ -2,6 +2,7 @@ import type { SessionProgress } from '@portside/core';
 import { spacing } from '@portside/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DriveThumbnail } from '../../components/DriveThumbnail';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Spinner } from '../../components/Spinner';
 import { StatisticGrid } from '../../components/StatisticGrid';
@@ -20,6 +21,7 @@ import {
 
 /** VoiceOver announces each tenth of the transfer. */
 const ANNOUNCEMENT_COUNT = 10;
+const THUMBNAIL_SIZE = 64;
 
 export function TransferProgress({ progress }: { progress: SessionProgress }) {
   const { t } = useTranslation('transfer');
@@ -76,7 +78,14 @@ function ProgressFigures({ progress }: { progress: SessionProgress }) {
   return (
     <>
       <View style={styles.currentItem}>
-        <ItemThumbnail assetId={currentItem?.assetId ?? null} size={THUMBNAIL_SIZE} />
+        {session.kind === 'restore' && currentItem ? (
+          <DriveThumbnail
+            file={{ path: currentItem.id, byteSize: currentItem.byteSize, modifiedAt: 0 }}
+            size={THUMBNAIL_SIZE}
+          />
+        ) : (
+          <ItemThumbnail assetId={currentItem?.assetId ?? null} size={THUMBNAIL_SIZE} />
+        )}
         <View style={styles.details}>
           <View style={styles.titles}>
             <Text variant="row" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
@@ -93,8 +102,6 @@ function ProgressFigures({ progress }: { progress: SessionProgress }) {
     </>
   );
 }
-
-const THUMBNAIL_SIZE = 64;
 
 const styles = StyleSheet.create({
   currentItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -27,7 +27,7 @@ export interface Headline {
   tone: Tone;
 }
 
-const ICON_BY_KIND: Record<SessionKind, LucideIcon> = {
+export const ICON_BY_KIND: Record<SessionKind, LucideIcon> = {
   offload: HardDriveDownload,
   auto: HardDriveDownload,
   mac: Laptop,
