@@ -1,5 +1,5 @@
 import type { ItemEntry } from '../../archive/manifest-entry';
-import type { ResourceType } from '../../model/media';
+import { isOriginalResource, type ResourceType } from '../../model/media';
 import { getFileKind } from './file-kinds';
 
 export interface DriveFile {
@@ -36,6 +36,13 @@ export type ItemBadge = 'live' | 'raw' | 'edited';
 
 export function isMediaItem({ kind }: DriveItem): boolean {
   return kind === 'photo' || kind === 'video';
+}
+
+/** What the camera produced, without the edits. */
+export function listOriginals<Resource extends ItemResource>(
+  resources: readonly Resource[],
+): Resource[] {
+  return resources.filter(({ type }) => isOriginalResource(type));
 }
 
 export function hasItemPath(item: DriveItem, path: string): boolean {

@@ -1,5 +1,3 @@
-import type { ResourceType } from '../../model/media';
-
 export type FileKind = 'image' | 'raw' | 'video' | 'adjustment' | 'contacts' | 'other';
 
 const EXTENSIONS: Record<Exclude<FileKind, 'other'>, string> = {
@@ -26,9 +24,4 @@ export function getFileKind(path: string): FileKind {
 
 export function isSystemName(name: string): boolean {
   return SYSTEM_NAME.test(name);
-}
-
-/** Whether the camera produced the resource, as opposed to an edit. */
-export function isOriginal({ type }: { type: ResourceType }): boolean {
-  return ['photo', 'video', 'alternatePhoto', 'pairedVideo', 'audio'].includes(type);
 }

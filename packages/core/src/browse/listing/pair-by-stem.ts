@@ -1,8 +1,8 @@
 import { getStemPath } from '../../archive/file-names';
-import { sortResources, type ResourceType } from '../../model/media';
+import { isOriginalResource, sortResources, type ResourceType } from '../../model/media';
 import { getFilename, splitExtension } from '../../support/paths';
 import { createDriveItem, type DriveFile, type DriveItem, type ItemResource } from './drive-item';
-import { getFileKind, isOriginal, type FileKind } from './file-kinds';
+import { getFileKind, type FileKind } from './file-kinds';
 
 const PRIMARY_TYPES: Partial<Record<FileKind, ResourceType>> = {
   image: 'photo',
@@ -70,7 +70,7 @@ export function pairByStem(stemFiles: readonly DriveFile[]): DriveItem[] {
   for (const file of latestFirst) {
     const type = getCompanionType(file, primary);
     const isTaken = resources.some((resource) => resource.type === type);
-    if (type === null || (isTaken && isOriginal({ type }))) {
+    if (type === null || (isTaken && isOriginalResource(type))) {
       unpairedFiles.push(file);
       continue;
     }

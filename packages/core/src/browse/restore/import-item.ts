@@ -1,11 +1,10 @@
 import { archivePathSchema, type StoredResource } from '../../archive/manifest-entry';
 import type { ImportRequest } from '../../devices/photo-library';
-import { catchErrorCode, getErrorCode } from '../../model/errors';
-import { extractMetadata } from '../../model/media';
+import { catchErrorCode, PortsideError } from '../../model/errors';
+import { extractMetadata, isOriginalResource } from '../../model/media';
 import { createBackupRecord } from '../../storage/backup-records';
 import type { DriveSession } from '../drive-session';
-import type { DriveItem } from '../listing/drive-item';
-import { isOriginal } from '../listing/file-kinds';
+import { listOriginals, type DriveItem } from '../listing/drive-item';
 
 export interface ImportedAsset {
   assetId: string;
@@ -21,35 +20,48 @@ function getImportMetadata({ entry }: DriveItem): ImportRequest['metadata'] {
   return { createdAt: entry.createdAt, isFavorite: false, location: null, albumNames: [] };
 }
 
-/** Creates one asset of `resources`. If Photos refuses them, it creates one of the originals alone. */
-export async function importItem(
+/** Files that only their names have paired may be unrelated. Returns each original as an asset's own. */
+export function splitUnindexedPair(
+  { entry }: DriveItem,
+  resources: readonly StoredResource[],
+): StoredResource[] {
+  const originals = listOriginals(resources);
+  if (entry || originals.length === 1) return [];
+  return originals.map((file) => ({
+    ...file,
+    type: file.type === 'pairedVideo' ? 'video' : 'photo',
+  }));
+}
+
+export async function importResources(
   { engine, driveId }: DriveSession,
   item: DriveItem,
   resources: StoredResource[],
-  onEditsRefused: () => void,
 ): Promise<ImportedAsset> {
   const connection = engine.drives.requireConnection(driveId);
-  const importResources = async (files: StoredResource[]): Promise<ImportedAsset> => {
-    const assetId = await engine.services.photoLibrary.importAsset({
-      metadata: getImportMetadata(item),
-      resources: files.map(({ type, filename, path }) => {
-        return { type, filename, fileUri: connection.volume.getFileUri(path) };
-      }),
-    });
-    return { assetId, resources: files };
+  const request = {
+    metadata: getImportMetadata(item),
+    resources: resources.map(({ type, filename, path }) => {
+      return { type, filename, fileUri: connection.volume.getFileUri(path) };
+    }),
   };
-
   try {
-    return await importResources(resources);
-  } catch (error) {
-    const originals = resources.filter(isOriginal);
-    const isRefused = getErrorCode(error) === 'importFailed' && (await connection.isConnected());
-    if (!isRefused || originals.length === resources.length) throw error;
-    engine.services.logError(error);
-    const importedAsset = await importResources(originals);
-    onEditsRefused();
-    return importedAsset;
+    return { assetId: await engine.services.photoLibrary.importAsset(request), resources };
+  } catch (cause) {
+    if (await connection.isConnected()) throw cause;
+    throw new PortsideError('driveRemoved', `drive was removed during ${item.path}`, { cause });
   }
+}
+
+/** Those of the imported resources that the asset has: Photos may take the originals alone. */
+export async function findAcceptedResources(
+  { engine }: DriveSession,
+  { assetId, resources }: ImportedAsset,
+): Promise<StoredResource[]> {
+  if (listOriginals(resources).length === resources.length) return resources;
+  const [assetResources] = await engine.services.photoLibrary.getResources([assetId]);
+  const types = new Set(assetResources?.map(({ type }) => type));
+  return resources.filter(({ type }) => isOriginalResource(type) || types.has(type));
 }
 
 /** Makes a restored asset count as backed up. A drive that takes no entry leaves the record alone. */

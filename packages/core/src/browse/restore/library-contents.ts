@@ -1,12 +1,16 @@
 import { createSourceGate } from '../../backup/source-gate';
 import type { Services } from '../../devices';
 import { LOOKUP_BATCH_SIZE } from '../../library/library-scanner';
-import { isCloudOnly, type AssetResource, type AssetSummary } from '../../model/media';
+import {
+  isCloudOnly,
+  isOriginalResource,
+  type AssetResource,
+  type AssetSummary,
+} from '../../model/media';
 import { addToGroup, splitIntoChunks } from '../../support/collections';
 import { createKeyedLock } from '../../support/keyed-lock';
 import { forEachSliced } from '../../support/scheduling';
 import type { DriveSession } from '../drive-session';
-import { isOriginal } from '../listing/file-kinds';
 
 interface Content {
   filename: string;
@@ -78,7 +82,7 @@ export class LibraryContents {
     const { id: resourceId, filename, byteSize, isLocal } = resource;
     this.knownSizes.add(byteSize);
     if (isLocal) addToGroup(this.unhashed, byteSize, { assetId, resourceId });
-    else if (isOriginal(resource)) this.cloudKeys.add(`${filename}/${byteSize}`);
+    else if (isOriginalResource(resource.type)) this.cloudKeys.add(`${filename}/${byteSize}`);
   }
 
   private async hashUntilFound(byteSize: number | null, sha256: string, signal: AbortSignal) {

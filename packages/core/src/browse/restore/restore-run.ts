@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import type { StoredResource } from '../../archive/manifest-entry';
+import { getErrorCode } from '../../model/errors';
 import { sumByteSizes } from '../../model/media';
 import type { SessionTask } from '../../session/session-job';
 import { createKeyedLock } from '../../support/keyed-lock';
@@ -7,12 +8,24 @@ import { getFilename } from '../../support/paths';
 import { settleAll } from '../../support/scheduling';
 import { COPY_PASS_WEIGHT, throwIfCancelled, type WorkContext } from '../../support/work-context';
 import type { DriveSession } from '../drive-session';
-import type { DriveItem } from '../listing/drive-item';
-import { isOriginal } from '../listing/file-kinds';
-import { importItem, recordImport, type ImportedAsset } from './import-item';
+import { listOriginals, type DriveItem } from '../listing/drive-item';
+import {
+  findAcceptedResources,
+  splitUnindexedPair,
+  importResources,
+  recordImport,
+  type ImportedAsset,
+} from './import-item';
 import type { LibraryContents } from './library-contents';
 
 const IMPORT_CONCURRENCY = 2;
+
+interface ItemWork {
+  item: DriveItem;
+  context: WorkContext;
+  /** Receives each asset as soon as the library has created it. */
+  importedAssets: ImportedAsset[];
+}
 
 /** Makes the tasks of one restore, which share what the library is known to hold. */
 export class RestoreRun {
@@ -20,7 +33,7 @@ export class RestoreRun {
   private readonly library: LibraryContents;
   private readonly lock = createKeyedLock();
   private readonly limitImports = pLimit(IMPORT_CONCURRENCY);
-  private hasRefusedEdits = false;
+  private hasNotedLostEdits = false;
 
   constructor(session: DriveSession, library: LibraryContents) {
     this.session = session;
@@ -28,50 +41,68 @@ export class RestoreRun {
   }
 
   createTask(item: DriveItem): SessionTask {
-    // A task that is interrupted after its import runs again, and must then only record it.
-    let importedAsset: ImportedAsset | null = null;
+    // A task that is interrupted after an import runs again, and must then only record it.
+    const importedAssets: ImportedAsset[] = [];
     return {
       id: item.path,
       assetId: null,
       name: getFilename(item.path),
       byteSize: sumByteSizes(item.resources),
       run: async (context) => {
-        importedAsset ??= await this.importUnlessPresent(item, context);
-        if (!importedAsset) return 'skipped';
-        await recordImport(this.session, item, importedAsset);
-        return 'done';
+        const resources = await this.readDigests(item, context);
+        // Identical items run one after another, so that the second finds the first in the library.
+        await this.lock(resources[0]?.sha256 ?? '', () =>
+          this.importUnlessPresent({ item, context, importedAssets }, resources),
+        );
+        for (const asset of importedAssets) await this.recordAsset(item, asset);
+        return importedAssets.length > 0 ? 'done' : 'skipped';
       },
     };
   }
 
-  private async importUnlessPresent(item: DriveItem, context: WorkContext) {
+  /** From the manifest, and from the drive for a file that the manifest lacks. */
+  private readDigests(item: DriveItem, context: WorkContext): Promise<StoredResource[]> {
     const { manifest, reader } = this.session;
-    const knownFiles: StoredResource[] = [];
-    const resources = await settleAll(
-      item.resources.map(async (resource): Promise<StoredResource> => {
-        const knownFile = manifest.getFile(resource.path);
-        if (knownFile) knownFiles.push(knownFile);
+    return settleAll(
+      item.resources.map(async (resource) => {
         const { byteSize, contentHash, sha256 } =
-          knownFile ?? (await reader.hashFile(resource.path, context, COPY_PASS_WEIGHT));
+          manifest.getFile(resource.path) ??
+          (await reader.hashFile(resource.path, context, COPY_PASS_WEIGHT));
         return { ...resource, byteSize, contentHash, sha256 };
       }),
     );
-
-    // Identical items run one after another, so that the second finds the first in the library.
-    return this.lock(resources[0]?.sha256 ?? '', async () => {
-      if (await this.library.hasFiles(resources.filter(isOriginal), context.signal)) return null;
-      await settleAll(knownFiles.map((file) => reader.verifyFile(file, context, COPY_PASS_WEIGHT)));
-      const importedAsset = await this.limitImports(() => {
-        throwIfCancelled(context.signal);
-        return importItem(this.session, item, resources, () => this.noteRefusedEdits());
-      });
-      this.library.addFiles(importedAsset.resources);
-      return importedAsset;
-    });
   }
 
-  private noteRefusedEdits(): void {
-    if (!this.hasRefusedEdits) this.session.control.addNote('editsNotRestored');
-    this.hasRefusedEdits = true;
+  private async importUnlessPresent(work: ItemWork, resources: StoredResource[]): Promise<void> {
+    const { item, context, importedAssets } = work;
+    const { manifest, reader, engine } = this.session;
+    if (await this.library.hasFiles(listOriginals(resources), context.signal)) return;
+    const knownFiles = resources.filter(({ path }) => manifest.getFile(path));
+    await settleAll(knownFiles.map((file) => reader.verifyFile(file, context, COPY_PASS_WEIGHT)));
+    try {
+      const asset = await this.limitImports(() => {
+        throwIfCancelled(context.signal);
+        return importResources(this.session, item, resources);
+      });
+      importedAssets.push(asset);
+      this.library.addFiles(resources);
+    } catch (error) {
+      const separateFiles = splitUnindexedPair(item, resources);
+      if (getErrorCode(error) !== 'importFailed' || separateFiles.length === 0) throw error;
+      engine.services.logError(error);
+      for (const file of separateFiles) await this.importUnlessPresent(work, [file]);
+    }
+  }
+
+  private async recordAsset(item: DriveItem, asset: ImportedAsset): Promise<void> {
+    const resources = await findAcceptedResources(this.session, asset);
+    const hasLostEdit = asset.resources.some(
+      (file) => file.type !== 'other' && !resources.includes(file),
+    );
+    if (hasLostEdit && !this.hasNotedLostEdits) {
+      this.hasNotedLostEdits = true;
+      this.session.control.addNote('editsNotRestored');
+    }
+    await recordImport(this.session, item, { ...asset, resources });
   }
 }

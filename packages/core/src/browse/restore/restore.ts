@@ -6,8 +6,13 @@ import type { SessionProgress } from '../../session/session-run';
 import { getDirectoryPath } from '../../support/paths';
 import { forEachSliced } from '../../support/scheduling';
 import { runDriveSession, type DriveSession } from '../drive-session';
-import { getItemDate, isMediaItem, type DriveFile, type DriveItem } from '../listing/drive-item';
-import { isOriginal } from '../listing/file-kinds';
+import {
+  getItemDate,
+  isMediaItem,
+  listOriginals,
+  type DriveFile,
+  type DriveItem,
+} from '../listing/drive-item';
 import { groupItems } from '../listing/group-items';
 import { readDirectory, walkDirectory } from '../listing/list-directory';
 import { LibraryContents } from './library-contents';
@@ -68,7 +73,9 @@ export function restoreFromDrive(
     const plannedTasks: (SpaceRequest & { task: SessionTask })[] = [];
     await forEachSliced(await listRequestedItems(session, request), (item) => {
       const { resources } = item;
-      const mayBePresent = resources.filter(isOriginal).every((it) => library.hasSize(it.byteSize));
+      const mayBePresent = listOriginals(resources).every(({ byteSize }) =>
+        library.hasSize(byteSize),
+      );
       const fileSizes = mayBePresent ? [] : resources.map(({ byteSize }) => byteSize);
       plannedTasks.push({ task: run.createTask(item), createdAt: getItemDate(item), fileSizes });
     });
