@@ -38,6 +38,9 @@ export class ArchiveIo {
   /** Flushes `changedDirectories`, then appends and flushes `entry`. Concurrent calls share flushes. */
   readonly commit = createBatcher((commits: Commit[]) => this.commitBatch(commits));
 
+  /** Concurrent calls share flushes. */
+  readonly flushDirectory = createBatcher((directories: string[]) => this.flushAll(directories));
+
   private readonly lock = createKeyedLock();
   private readonly limitReadBacks = pLimit(READ_BACK_CONCURRENCY);
   private readonly manifestCache = new Map<'manifest', Promise<Manifest>>();
@@ -104,9 +107,12 @@ export class ArchiveIo {
     );
   }
 
+  private async flushAll(directories: string[]): Promise<void> {
+    await settleAll([...new Set(directories)].map((directory) => this.volume.flush(directory)));
+  }
+
   private async commitBatch(commits: Commit[]): Promise<void> {
-    const directories = new Set(commits.flatMap((commit) => commit.changedDirectories));
-    await settleAll([...directories].map((directory) => this.volume.flush(directory)));
+    await this.flushAll(commits.flatMap((commit) => commit.changedDirectories));
     const entries = commits.map((commit) => commit.entry);
     await this.log.append(entries);
     const manifest = await this.loadManifest();

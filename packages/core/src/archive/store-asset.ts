@@ -38,6 +38,9 @@ export async function moveIntoPlace(io: ArchiveIo, placements: FilePlacement[]):
     // Loading the snapshot creates the directory.
     await io.loadSnapshot(getDirectoryPath(path));
     await file.moveTo(path);
+    // The next run finds a stem by its primary file, so no other rename may outlive that one.
+    if (path === placements[0]?.path && absentPlacements.length > 1)
+      await io.flushDirectory(getDirectoryPath(path));
   }
   return [TEMPORARY_DIRECTORY, ...placements.map(({ path }) => getDirectoryPath(path))];
 }
