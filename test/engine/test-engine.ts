@@ -11,7 +11,7 @@ import {
 } from '@portside/core';
 import { createFakePhone, listFilePaths, type FakePhoneOptions } from '@portside/dev/fakes';
 import { createComputerLink } from '@portside/protocol';
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import { createTestDirectories, writeTestFiles, type TestFiles } from '../../dev/fakes/test-phone';
 
 export { createTestDirectories, writeTestFiles, type TestFiles };
@@ -50,6 +50,27 @@ export function waitForProgress(engine: Engine, predicate: (progress: SessionPro
   });
 }
 
+/** Runs `action` once, between the next call of an asynchronous method and the delivery of its result. */
+export function runAfterNextCall(device, methodName: string, action: (...args) => unknown): void {
+  const method = device[methodName].bind(device);
+  const spy = vi.spyOn(device, methodName).mockImplementation(async (...args) => {
+    spy.mockRestore();
+    const result = await method(...args);
+    await action(...args);
+    return result;
+  });
+}
+
+/** Starts a backup whose copying waits until `release`. */
+export async function startHeldBackup(app: TestEngine, request?: Partial<BackupRequest>) {
+  app.controls.drive.configure({ holdAfterBytes: null });
+  await app.engine.drives.store.getState().connection!.synchronizeRecords();
+  app.controls.drive.configure({ holdAfterBytes: 1 });
+  const result = app.backUp(request);
+  await waitForProgress(app.engine, ({ phase }) => phase === 'transferring');
+  return { result, release: () => app.controls.drive.configure({ holdAfterBytes: null }) };
+}
+
 /** The real engine on a fake phone whose library holds `files`, with an empty drive connected. */
 export async function startTestEngine(files: TestFiles = {}, options: TestEngineOptions = {}) {
   const phoneOptions = { ...createTestDirectories(files), ...options };
@@ -78,6 +99,7 @@ export async function startTestEngine(files: TestFiles = {}, options: TestEngine
     directories: { libraryDirectory, driveDirectory, stateDirectory },
     getDrivePath,
     getDriveId: (): string => app.engine.drives.store.getState().connection!.driveId,
+    getVolume: () => app.engine.drives.store.getState().connection!.volume,
     readDriveFile: (path: string) => readFileSync(getDrivePath(path), 'utf8'),
     /** Sorted, recursive, and relative to `directory`. */
     listDriveFiles: (directory = MONTH_DIRECTORY) =>
