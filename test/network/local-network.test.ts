@@ -4,7 +4,7 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DEFAULT_PORT } from '@portside/protocol';
-import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { ADDRESSES, createNetwork } from './namespaces';
 
 const WAIT_OPTIONS = { timeout: 50_000, interval: 200 };
@@ -43,15 +43,15 @@ async function readPin(): Promise<string | undefined> {
   return JSON.parse(request.output).pairing.pin;
 }
 
-it('is discovered from another host', async () => {
-  const phone = network.startProcess('phone', [
-    'node',
-    '--import',
-    'tsx',
-    'test/network/discover-computer.ts',
-  ]);
+async function discoverComputer() {
+  const command = ['node', '--import', 'tsx', 'test/network/discover-computer.ts'];
+  const phone = network.startProcess('phone', command);
   await phone.exit;
-  expect(JSON.parse(phone.output)).toEqual({
+  return JSON.parse(phone.output);
+}
+
+it('is discovered from another host', async () => {
+  expect(await discoverComputer()).toEqual({
     id: expect.any(String),
     displayName: 'Ana’s Mac',
     host: ADDRESSES.computer,
@@ -87,4 +87,10 @@ it('pairs with curl and receives a file, by the commands in docs/protocol.md', a
   expect(readFileSync(join(directory, 'backup/Media/2026/05/IMG_0001.JPG')).equals(bytes)).toBe(
     true,
   );
+});
+
+it('is discovered at its new address after the address changes', async () => {
+  network.changeAddress('computer', '10.77.0.9');
+  onTestFinished(() => network.changeAddress('computer', ADDRESSES.computer));
+  await expect.poll(discoverComputer, WAIT_OPTIONS).toMatchObject({ host: '10.77.0.9' });
 });

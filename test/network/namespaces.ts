@@ -36,6 +36,12 @@ export function createNetwork() {
       return run;
     },
 
+    changeAddress(side: Side, address: string) {
+      runIp(`-n ${getNamespace(side)} -4 address flush dev lan`);
+      runIp(`-n ${getNamespace(side)} address add ${address}/24 dev lan`);
+      runIp(`-n ${getNamespace(side)} route replace 224.0.0.0/4 dev lan`);
+    },
+
     async remove() {
       const running = children.filter((child) => child.kill());
       await Promise.all(running.map((child) => once(child, 'exit')));

@@ -8,6 +8,8 @@ import { z } from 'zod';
 import { startCompanion } from './server/start-companion';
 import { startCompanionWindow } from './window';
 
+const QUIT_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+
 interface CommandOptions {
   directory: string;
   configurationDirectory: string;
@@ -45,13 +47,12 @@ async function runCompanion(options: CommandOptions): Promise<void> {
   console.log(`  Address:  ${addresses.join(', ') || 'none; this computer is not on a network'}`);
   console.log(`  Folder:   ${directory}`);
 
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, async () => {
-      await Promise.all([page.stop(), companion.stop()]);
-      process.exit();
-    });
-  }
-  if (open) await page.openInBrowser().catch(console.error);
+  if (open) page.openInBrowser().catch(console.error);
+
+  // The listeners stay, because npm forwards a signal that the terminal has delivered already.
+  await new Promise((resolve) => QUIT_SIGNALS.forEach((signal) => process.on(signal, resolve)));
+  await Promise.all([page.stop(), companion.stop()]);
+  process.exit();
 }
 
 // The name travels in a TXT record, whose entries hold 255 bytes.

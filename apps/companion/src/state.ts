@@ -17,6 +17,8 @@ export interface TransferActivity {
   phoneId: string;
   phoneName: string;
   currentFile: { filename: string; mediaType: MediaType; byteSize: number; receivedBytes: number };
+  /** True while received files are being flushed and read back. */
+  isChecking: boolean;
   storedFileCount: number;
   receivedBytes: number;
   bytesPerSecond: number;

@@ -7,7 +7,7 @@ const SPEED_INTERVAL_MS = 1000;
 type FileProgress = TransferActivity['currentFile'];
 
 interface Run {
-  transfer: TransferActivity;
+  transfer: Omit<TransferActivity, 'isChecking'>;
   updatedAt: number;
   workCount: number;
   speedSample: { time: number; receivedBytes: number };
@@ -47,7 +47,7 @@ export function createActivity(getTime: () => number) {
       transfer.bytesPerSecond = Math.round((byteCount * 1000) / (time - speedSample.time));
       run.speedSample = { time, receivedBytes: transfer.receivedBytes };
     }
-    return transfer;
+    return { ...transfer, isChecking: run.workCount > 0 };
   }
 
   return {

@@ -1,18 +1,9 @@
-import { networkInterfaces } from 'node:os';
 import type { DiscoveredService } from '@portside/core';
-import { formatComputerAddress, SERVICE_TYPE } from '@portside/protocol';
+import { SERVICE_TYPE } from '@portside/protocol';
 import { Bonjour } from 'bonjour-service';
+import { listNetworkHosts } from './addresses';
 
-const WILDCARD_HOSTS = ['0.0.0.0', '::'];
-
-/** The addresses at which a server that listens on `host` can be reached. */
-export function listAddresses(host: string, port: number): string[] {
-  if (!WILDCARD_HOSTS.includes(host)) return [formatComputerAddress({ host, port })];
-  return Object.values(networkInterfaces())
-    .flatMap((addresses) => addresses ?? [])
-    .filter(({ family, internal }) => family === 'IPv4' && !internal)
-    .map(({ address }) => formatComputerAddress({ host: address, port }));
-}
+const ADDRESS_CHECK_INTERVAL_MS = 3000;
 
 /** Returns a function that withdraws the advertisement. */
 export function advertiseService(
@@ -21,13 +12,21 @@ export function advertiseService(
 ): () => Promise<void> {
   const bonjour = new Bonjour({}, logError);
   // A hostname of its own: answering for the computer's would conflict with the system's responder.
-  bonjour.publish({
-    name,
-    type: SERVICE_TYPE,
-    host: `${name}.local`,
-    port,
-    txt,
-    disableIPv6: true,
-  });
-  return () => new Promise((resolve) => bonjour.unpublishAll(() => bonjour.destroy(resolve)));
+  const host = `${name}.local`;
+  const publishService = () =>
+    bonjour.publish({ name, type: SERVICE_TYPE, host, port, txt, disableIPv6: true });
+  publishService();
+
+  // The library keeps answering with the addresses that it found when the service was published.
+  let publishedHosts = listNetworkHosts().join();
+  const timer = setInterval(() => {
+    const hosts = listNetworkHosts().join();
+    if (hosts !== publishedHosts) bonjour.unpublishAll(publishService);
+    publishedHosts = hosts;
+  }, ADDRESS_CHECK_INTERVAL_MS);
+
+  return () => {
+    clearInterval(timer);
+    return new Promise((resolve) => bonjour.unpublishAll(() => bonjour.destroy(resolve)));
+  };
 }

@@ -158,6 +158,14 @@ describe('pairing', () => {
   });
 });
 
+it('leaves the files of a running companion alone when it is started twice', async () => {
+  const computer = await startTestComputer();
+  writeFileSync(computer.getPath('.portside/tmp/staged'), '');
+  const secondStart = startCompanion({ ...computer.options, ...computer.getAddress() });
+  await expect(secondStart).rejects.toMatchObject({ code: 'EADDRINUSE' });
+  expect(computer.listFilenames('.portside/tmp')).toEqual(['staged']);
+});
+
 describe('configuration directory', () => {
   it('is private, and holds no usable phone key', async () => {
     const { computer, phone } = await startPairedComputer();

@@ -6,7 +6,8 @@ import { PortsideError, type DiscoveredService, type DriveVolume } from '@portsi
 import { createNodeVolume } from '@portside/node-volume';
 import type { CompanionState, ReceivedFile } from '../state';
 import { createActivity } from './activity';
-import { advertiseService, listAddresses } from './advertising';
+import { assertPortAvailable, listAddresses } from './addresses';
+import { advertiseService } from './advertising';
 import { getCertificateFingerprint, loadIdentity } from './identity';
 import { loadPairedPhones } from './paired-phones';
 import { createRandomPin, loadPairing } from './pairing';
@@ -78,6 +79,8 @@ export async function startCompanion(options: CompanionOptions): Promise<Compani
   const { backupDirectory, configurationDirectory, host } = options;
   const { getTime = Date.now, createPin = createRandomPin, logError = console.error } = options;
   const { name = hostname().replace(/\.local$/, ''), createVolume = createNodeVolume } = options;
+  // Opening the archive would remove the temporary files of a companion that is already running.
+  await assertPortAvailable(host, options.port);
   await createDirectories(options);
 
   const volume = createVolume({ rootDirectory: backupDirectory });

@@ -3,7 +3,7 @@ import type { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 
 /** TLS delivers 16 KB at a time. Chunks that queue behind a write are written in one call. */
-const WRITE_BUFFER_BYTES = 4 * 1024 * 1024;
+const WRITE_BUFFER_BYTES = 1024 * 1024;
 
 /**
  * Writes `body` into `filePath` at `offset`, and never shortens the file. When the connection

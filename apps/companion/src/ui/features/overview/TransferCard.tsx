@@ -24,7 +24,9 @@ export function TransferCard({ transfer }: { transfer: TransferActivity }) {
       <Meter
         tone="blue"
         label={filename}
-        detail={isComplete ? t('transfer.checking') : t('transfer.progress', sizes)}
+        detail={
+          isComplete && transfer.isChecking ? t('transfer.checking') : t('transfer.progress', sizes)
+        }
         fraction={isComplete ? 1 : receivedBytes / byteSize}
       />
       <div className={styles.statistics}>
