@@ -132,7 +132,8 @@ export const checking: Scenario = {
     ({ holds }) => holds.hold('read', 12),
     press('Check Drive'),
     waitForHold(),
-    waitForDuration(500),
+    press('Hide'),
+    waitForText(/^Checking \d+ of/),
   ],
 };
 

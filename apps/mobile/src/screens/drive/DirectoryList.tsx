@@ -65,12 +65,10 @@ export function DirectoryList({
     return <ItemView item={entry} {...getEntryProps(entry.path, isMediaItem(entry), onOpenItem)} />;
   }
 
-  if (entries.length === 0) {
+  // A header stays in the list, so that it is not mounted again when the entries arrive.
+  if (entries.length === 0 && !header) {
     return (
-      <ScrollView contentContainerStyle={[styles.grow, contentStyle]}>
-        {header}
-        {placeholder}
-      </ScrollView>
+      <ScrollView contentContainerStyle={[styles.grow, contentStyle]}>{placeholder}</ScrollView>
     );
   }
   return (
@@ -79,13 +77,14 @@ export function DirectoryList({
       extraData={selection.paths}
       renderItem={renderEntry}
       keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.path)}
-      getItemType={(entry) => typeof entry}
+      getItemType={(entry) => (typeof entry === 'string' ? 'directory' : layout)}
       numColumns={columnCount}
       overrideItemLayout={(entryLayout, entry) => {
         entryLayout.span = typeof entry === 'string' ? columnCount : 1;
       }}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
+      ListEmptyComponent={placeholder}
       contentContainerStyle={contentStyle}
     />
   );

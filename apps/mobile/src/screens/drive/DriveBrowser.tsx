@@ -1,21 +1,16 @@
-import {
-  getDirectoryPath,
-  getFilename,
-  isMediaItem,
-  measureStorage,
-  type DriveConnection,
-} from '@portside/core';
+import { getDirectoryPath, isMediaItem, type DriveConnection } from '@portside/core';
 import { useNavigation } from '@react-navigation/native';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import List from 'lucide-react-native/icons/list';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { formatItemCount } from '../../i18n/formatters';
-import { useDirectoryListing, useDriveQuery } from '../../stores/use-drive-query';
+import { useDirectoryListing } from '../../stores/use-drive-query';
 import { Breadcrumbs } from './Breadcrumbs';
+import { getDirectoryTitle } from './directory-names';
 import { DirectoryList, type ListLayout } from './DirectoryList';
 import { DirectoryPlaceholder } from './DirectoryPlaceholder';
 import { DriveSummary } from './DriveSummary';
@@ -32,12 +27,6 @@ export function DriveBrowser({ connection, directory, onOpenDirectory }: DriveBr
   const { t } = useTranslation(['drive', 'common']);
   const navigation = useNavigation();
   const query = useDirectoryListing(connection, directory);
-  const storage = useDriveQuery(
-    useCallback(
-      ({ signal }: { signal: AbortSignal }) => measureStorage(connection.volume, signal),
-      [connection],
-    ),
-  );
   const selection = useSelection(directory);
   const [chosenLayout, setChosenLayout] = useState<ListLayout>('grid');
 
@@ -58,8 +47,8 @@ export function DriveBrowser({ connection, directory, onOpenDirectory }: DriveBr
     : isRoot
       ? { title: t('title') }
       : {
-          title: getFilename(directory),
-          subtitle: listing ? formatItemCount(itemCount) : undefined,
+          title: getDirectoryTitle(directory),
+          subtitle: itemCount > 0 ? formatItemCount(itemCount) : undefined,
           onBack: () => onOpenDirectory(getDirectoryPath(directory)),
         };
   const actions = canRestore && (
@@ -83,7 +72,7 @@ export function DriveBrowser({ connection, directory, onOpenDirectory }: DriveBr
     <RestoreBar
       driveId={connection.driveId}
       directory={directory}
-      name={isRoot ? driveName : getFilename(directory)}
+      name={isRoot ? driveName : getDirectoryTitle(directory)}
       contents={{ directories, itemPaths: mediaPaths }}
       selection={selection}
     />
@@ -95,12 +84,12 @@ export function DriveBrowser({ connection, directory, onOpenDirectory }: DriveBr
         <Breadcrumbs driveName={driveName} directory={directory} onOpen={onOpenDirectory} />
       )}
       <DirectoryList
-        key={`${directory}/${layout}`}
+        key={`${directory}/${chosenLayout}`}
         listing={listing}
         layout={layout}
         selection={selection}
         hasFooter={canRestore}
-        header={isRoot ? <DriveSummary connection={connection} breakdown={storage.value} /> : null}
+        header={isRoot ? <DriveSummary connection={connection} /> : null}
         placeholder={<DirectoryPlaceholder query={query} isRoot={isRoot} />}
         onOpenDirectory={onOpenDirectory}
         onOpenItem={(path) => navigation.navigate('Preview', { directory, path })}

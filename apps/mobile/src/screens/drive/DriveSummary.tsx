@@ -1,6 +1,7 @@
-import type { DriveConnection, StorageBreakdown } from '@portside/core';
+import { measureStorage, type DriveConnection } from '@portside/core';
 import { spacing } from '@portside/theme';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -11,21 +12,20 @@ import { StorageBar } from '../../components/StorageBar';
 import { useTheme } from '../../components/theme';
 import { formatBytes } from '../../i18n/formatters';
 import { useEngine } from '../../stores/contexts';
+import { useDriveQuery } from '../../stores/use-drive-query';
 import { CheckStatus } from './CheckStatus';
 import { DamageNotice } from './DamageNotice';
 
 const CATEGORIES = ['photos', 'videos', 'contacts', 'other', 'free'] as const;
 
-interface DriveSummaryProps {
-  connection: DriveConnection;
-  /** Null while the files are being counted. */
-  breakdown: StorageBreakdown | null;
-}
-
-export function DriveSummary({ connection: { driveId, info }, breakdown }: DriveSummaryProps) {
+export function DriveSummary({ connection }: { connection: DriveConnection }) {
+  const { driveId, info, volume } = connection;
   const { t } = useTranslation('drive');
   const { storage } = useTheme();
   const drive = useStore(useEngine().drives.savedDrives, (saved) => saved[driveId]);
+  const { value: breakdown } = useDriveQuery(
+    useCallback(({ signal }: { signal: AbortSignal }) => measureStorage(volume, signal), [volume]),
+  );
   const freeBytes = breakdown?.free ?? drive?.freeBytes ?? info.freeBytes;
   const segments = breakdown
     ? CATEGORIES.map((category) => ({

@@ -12,13 +12,13 @@ interface SelectionMarkProps {
 export function SelectionMark({ isSelected, isOverPhoto }: SelectionMarkProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.mark, isSelected && styles.selected, isOverPhoto && styles.overPhoto]}>
+    <View style={[styles.mark, isOverPhoto && styles.overPhoto, isSelected && styles.selected]}>
       {isSelected && <Icon icon={Check} size="small" color="onFill" />}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   mark: {
     width: sizes.icon.large,
     height: sizes.icon.large,
@@ -28,6 +28,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderColor: colors.outline,
     borderRadius: radii.pill,
   },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-  overPhoto: { borderColor: colors.onFill, boxShadow: shadows.raised },
+  overPhoto: { borderColor: colors.onFill, backgroundColor: colors.overlay },
+  selected: { borderColor: colors.onFill, backgroundColor: colors.primary },
 }));

@@ -1,3 +1,4 @@
+import { MEDIA_DIRECTORY } from '../../archive/layout';
 import type { Manifest } from '../../archive/manifest';
 import type { DriveVolume } from '../../devices/drive-volume';
 import { joinPath } from '../../support/paths';
@@ -8,7 +9,7 @@ import { groupItems } from './group-items';
 
 /** One directory, without system files. */
 export interface DirectoryContents {
-  /** Paths, by name. */
+  /** Paths: the backup's own directory first, and the others by name. */
   directories: string[];
   files: DriveFile[];
 }
@@ -30,7 +31,11 @@ export async function readDirectory(
     if (entry.isDirectory) contents.directories.push(path);
     else contents.files.push({ path, byteSize: entry.byteSize, modifiedAt: entry.modifiedAt });
   });
-  contents.directories.sort((left, right) => left.localeCompare(right));
+  contents.directories.sort(
+    (left, right) =>
+      Number(right === MEDIA_DIRECTORY) - Number(left === MEDIA_DIRECTORY) ||
+      left.localeCompare(right),
+  );
   return contents;
 }
 
