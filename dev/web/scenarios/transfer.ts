@@ -1,0 +1,149 @@
+import {
+  backUpLibrary,
+  press,
+  repeatLibrary,
+  type Scenario,
+  scrollToText,
+  type Step,
+  waitForHold,
+  waitForText,
+  waitForTextGone,
+} from '../scenario-kit';
+
+const offload = press('Offload Now');
+const holdCopy: Scenario['setUp'] = ({ holds }) => holds.hold('write', 8);
+
+function pauseBy(interrupt: Step, text: string): Scenario {
+  return { setUp: holdCopy, steps: [offload, waitForHold(), interrupt, waitForText(text)] };
+}
+
+export const preparing: Scenario = {
+  setUp: ({ controls }) => controls.library.setLookupLatency(60_000),
+  steps: [offload, waitForText('Getting ready')],
+};
+
+export const notEnoughSpace: Scenario = {
+  phone: { drive: { totalBytes: 64e9, reservedBytes: 63.86e9 } },
+  steps: [offload, waitForText('Copy What Fits')],
+};
+
+export const nothingFits: Scenario = {
+  phone: { drive: { totalBytes: 64e9, reservedBytes: 63.95e9 } },
+  steps: [offload, waitForText('Nothing will fit')],
+};
+
+export const copying: Scenario = {
+  library: { photoCount: 120 },
+  phone: { drive: { bytesPerSecond: 40e6 } },
+  steps: [offload, waitForText(/^[1-9]\d%$/), waitForTextGone('Estimating')],
+};
+
+export const notificationOffer: Scenario = {
+  ...copying,
+  phone: { ...copying.phone, permissions: { notifications: 'undetermined' } },
+};
+
+export const largeFigures: Scenario = {
+  library: { videoByteSizes: [90e6, 60e6] },
+  phone: {
+    capacity: { totalBytes: 2e12, freeBytes: 412e9 },
+    drive: {
+      name: 'Alexandria’s SanDisk Extreme PRO Portable SSD (Family Archive 2019–2027)',
+      totalBytes: 16e12,
+    },
+  },
+  setUp: ({ services, holds }) => {
+    repeatLibrary(services, 100_000);
+    holds.hold('write', 1);
+  },
+  steps: [offload, waitForText(/of 100,000$/)],
+};
+
+export const pausedByUser = pauseBy(press('Pause'), 'You paused');
+
+export const pausedDriveRemoved = pauseBy(
+  ({ controls }) => controls.drive.remove(),
+  'Drive unplugged',
+);
+
+export const pausedBattery = pauseBy(
+  ({ controls }) => controls.battery.setStatus({ levelPct: 15, isCharging: false }),
+  'Battery low',
+);
+
+export const pausedBackground: Scenario = {
+  ...pauseBy(({ controls }) => controls.lifecycle.setState('background'), 'in the background'),
+  settings: { backgroundBackup: false },
+};
+
+export const pausedNetwork: Scenario = {
+  computer: 'paired',
+  setUp: ({ holds }) => holds.hold('upload', 6),
+  steps: [
+    press('Send to Mac'),
+    waitForHold(),
+    ({ controls, holds }) => {
+      controls.network.configure({ isOnline: false });
+      holds.release();
+    },
+    waitForText('Connection lost'),
+  ],
+};
+
+export const confirmCancel = pauseBy(press('Cancel'), 'Stop this transfer?');
+
+export const cancelledWithDeletionOffer: Scenario = {
+  settings: { deleteAfterTransfer: true },
+  setUp: holdCopy,
+  steps: [
+    offload,
+    waitForText(/^[3-9] of 14$/),
+    press('Cancel'),
+    press('Stop Transfer'),
+    waitForText('Backup cancelled'),
+  ],
+};
+
+export const deleting: Scenario = {
+  settings: { deleteAfterTransfer: true },
+  phone: { prompts: { deletion: 'pending' } },
+  steps: [offload, waitForText('Confirm the deletion')],
+};
+
+export const complete: Scenario = { steps: [offload, waitForText('safe to unplug')] };
+
+export const nothingNew: Scenario = {
+  setUp: ({ runEngine }) => runEngine(backUpLibrary),
+  steps: [offload, waitForText('nothing new')],
+};
+
+export const recentlyDeleted: Scenario = {
+  settings: { deleteAfterTransfer: true },
+  steps: [offload, waitForText('Recently Deleted')],
+};
+
+export const deletionDeclined: Scenario = {
+  settings: { deleteAfterTransfer: true },
+  phone: { prompts: { deletion: 'decline' } },
+  steps: [offload, waitForText('You chose not to delete')],
+};
+
+export const failures: Scenario = {
+  library: { isPlain: true },
+  setUp: async ({ controls }) => {
+    for (const assetId of (await controls.library.listAssetIds()).slice(0, 5))
+      controls.sources.setFault(assetId, 'error');
+  },
+  steps: [offload, waitForText('Backup incomplete')],
+};
+
+export const failureList: Scenario = {
+  ...failures,
+  steps: [offload, scrollToText('safe to unplug')],
+};
+
+export const everyNote: Scenario = {
+  library: { cloudOnlyCount: 2 },
+  phone: { ...notEnoughSpace.phone, permissions: { contacts: 'denied' } },
+  steps: [press('Full Backup'), press('Copy What Fits'), waitForText('Contacts were left out')],
+};
