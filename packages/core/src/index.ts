@@ -14,6 +14,7 @@ export type * from './devices';
 export * from './engine/engine';
 export type { HealthReason, HealthScore } from './health/health-score';
 export { getHealthScore, getLastBackupAt, type OverviewFigures } from './health/overview';
+export * from './history';
 export { hasPhotoAccess, type LibraryState } from './library/library-scanner';
 export * from './model/errors';
 export * from './model/media';

@@ -1,3 +1,4 @@
+import { watchCaptures } from '../capture';
 import type { Unsubscribe } from '../devices/io';
 import type { Engine } from '../engine/engine';
 import { watchForAutoBackup } from './auto-backup';
@@ -13,6 +14,7 @@ const WATCHERS = [
   watchLibrary,
   watchDrives,
   watchComputer,
+  watchCaptures,
 ];
 
 /** Starts everything that the app does by itself. Returns an idempotent function that stops it. */

@@ -1,4 +1,5 @@
 import { Backups } from '../backup/backups';
+import { loadCapture, type Capture } from '../capture';
 import type { Services } from '../devices';
 import type { ComputerLink } from '../devices/computer-link';
 import { loadOverview, type Overview } from '../health/overview';
@@ -16,6 +17,7 @@ import type { EngineParts } from './engine-parts';
 
 export interface Engine extends EngineParts {
   backups: Backups;
+  capture: Capture;
   overview: Overview;
   /** Cancels the session, saves every record and releases the drive. Idempotent. */
   dispose(): Promise<void>;
@@ -54,15 +56,21 @@ async function loadParts(services: Services, link: ComputerLink): Promise<Engine
  */
 export async function createEngine(services: Services, link: ComputerLink): Promise<Engine> {
   const parts = await loadParts(services, link);
-  const [backups, overview] = await Promise.all([Backups.load(parts), loadOverview(parts)]);
+  const [backups, capture, overview] = await Promise.all([
+    Backups.load(parts),
+    loadCapture(parts),
+    loadOverview(parts),
+  ]);
   const stopWatchingDrives = services.driveAccess.subscribe(() => void parts.drives.refresh());
   return {
     ...parts,
     backups,
+    capture,
     overview,
     async dispose() {
       stopWatchingDrives();
       await parts.sessions.cancel();
+      await capture.close();
       await parts.drives.close();
       await parts.database.close();
     },
