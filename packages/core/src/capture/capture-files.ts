@@ -8,9 +8,15 @@ import type { DriveConnection } from '../targets/drive-connection';
 import { captureFileSchema, getFinalLocation, type CaptureFile } from './capture-file';
 import { hasFile, listPendingFiles, revertRenames, storeCapture } from './store-capture';
 
-export interface CaptureFilesState {
-  /** The record that changed last, and why its file could not be stored. Null once dismissed. */
-  outcome: { file: CaptureFile; errorCode: ErrorCode | null } | null;
+export interface CaptureOutcome {
+  file: CaptureFile;
+  /** Why the file could not be stored. It is then still pending. */
+  errorCode: ErrorCode | null;
+}
+
+interface CaptureFilesState {
+  /** Of the record that changed last. Null once dismissed. */
+  outcome: CaptureOutcome | null;
   /** The newest stored capture that is still on the connected drive. */
   latestFile: CaptureFile | null;
 }
