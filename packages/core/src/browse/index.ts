@@ -3,7 +3,6 @@ export { dismissDamage, listDamagedFiles, repairDamage, type DamagedFile } from 
 export * from './delete-from-drive';
 export {
   getItemBadges,
-  getItemDate,
   getItemDurationSec,
   hasItemPath,
   isMediaItem,

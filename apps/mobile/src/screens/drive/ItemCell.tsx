@@ -1,4 +1,4 @@
-import { getFilename, getItemDate, isMediaItem, type DriveItem } from '@portside/core';
+import { getFilename, isMediaItem, type DriveItem } from '@portside/core';
 import { spacing } from '@portside/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +15,7 @@ export function ItemCell({ item, isSelected, ...handlers }: EntryProps & { item:
   const { t } = useTranslation('drive');
   const { thumbnailProps, badgeLabels } = useItemThumbnail(item);
   const name = getFilename(item.path);
-  const details = [t(`kinds.${item.kind}`), formatDate(getItemDate(item)), ...badgeLabels];
+  const details = [t(`kinds.${item.kind}`), formatDate(item.createdAt), ...badgeLabels];
   return (
     <Touchable
       label={[name, ...details].join(', ')}

@@ -1,4 +1,4 @@
-import { getFilename, getItemDate, sumByteSizes, type DriveItem } from '@portside/core';
+import { getFilename, sumByteSizes, type DriveItem } from '@portside/core';
 import { Thumbnail } from '../../components/Thumbnail';
 import { formatBytes, formatDate } from '../../i18n/formatters';
 import type { EntryProps } from './entry-props';
@@ -7,7 +7,7 @@ import { useItemThumbnail } from './use-item-thumbnail';
 
 export function ItemRow({ item, ...entryProps }: EntryProps & { item: DriveItem }) {
   const { thumbnailProps, badgeLabels } = useItemThumbnail(item);
-  const details = [formatDate(getItemDate(item)), formatBytes(sumByteSizes(item.files))];
+  const details = [formatDate(item.createdAt), formatBytes(sumByteSizes(item.files))];
   return (
     <EntryRow
       title={getFilename(item.path)}

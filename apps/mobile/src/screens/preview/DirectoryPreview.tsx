@@ -1,10 +1,4 @@
-import {
-  getFilename,
-  getItemDate,
-  hasItemPath,
-  sumByteSizes,
-  type DriveConnection,
-} from '@portside/core';
+import { getFilename, hasItemPath, sumByteSizes, type DriveConnection } from '@portside/core';
 import FileX from 'lucide-react-native/icons/file-x';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, useState } from 'react';
@@ -81,7 +75,7 @@ export function DirectoryPreview({
     <Screen
       isScrollable={false}
       title={getFilename(item.path)}
-      subtitle={`${formatDateTime(getItemDate(item))} · ${formatBytes(sumByteSizes(item.files))}`}
+      subtitle={`${formatDateTime(item.createdAt)} · ${formatBytes(sumByteSizes(item.files))}`}
       onBack={onClose}
       footer={
         <View style={styles.toolbar}>

@@ -22,6 +22,8 @@ export interface DriveItem {
   /** The primary file's path, which identifies the item. */
   path: string;
   kind: 'photo' | 'video' | 'contacts' | 'other';
+  /** From the entry, or else the first file's modification time. */
+  createdAt: number;
   /** The item's files that are on the drive, earlier edits included. */
   files: DriveFile[];
   /** What represents the item: its latest edit, or else its original. */
@@ -47,11 +49,6 @@ export function listOriginals<Resource extends ItemResource>(
 
 export function hasItemPath(item: DriveItem, path: string): boolean {
   return item.path === path || item.files.some((file) => file.path === path);
-}
-
-export function getItemDate({ entry, files, displayFile }: DriveItem): number {
-  if (entry) return entry.kind === 'asset' ? entry.metadata.createdAt : entry.createdAt;
-  return (files[0] ?? displayFile).modifiedAt;
 }
 
 export function getItemDurationSec({ entry, kind }: DriveItem): number | null {
@@ -88,5 +85,15 @@ export function createDriveItem(
   const renderType = primary.type === 'video' ? 'fullSizeVideo' : 'fullSizePhoto';
   const renderPath = resources.find(({ type }) => type === renderType)?.path;
   const displayFile = files.find(({ path }) => path === renderPath) ?? firstFile;
-  return { path: primary.path, kind: getItemKind(primary), files, displayFile, resources, entry };
+  const createdAt =
+    (entry?.kind === 'asset' ? entry.metadata : entry)?.createdAt ?? firstFile.modifiedAt;
+  return {
+    path: primary.path,
+    kind: getItemKind(primary),
+    createdAt,
+    files,
+    displayFile,
+    resources,
+    entry,
+  };
 }

@@ -3,7 +3,7 @@ import type { Manifest } from '../../archive/manifest';
 import type { DriveVolume } from '../../devices/drive-volume';
 import { joinPath } from '../../support/paths';
 import { forEachSliced } from '../../support/scheduling';
-import { getItemDate, type DriveFile, type DriveItem } from './drive-item';
+import { type DriveFile, type DriveItem } from './drive-item';
 import { isSystemName } from './file-kinds';
 import { groupItems } from './group-items';
 
@@ -46,7 +46,7 @@ export async function createListing(
 ): Promise<DirectoryListing> {
   const items = await groupItems(files, manifest);
   items.sort(
-    (left, right) => getItemDate(right) - getItemDate(left) || (left.path < right.path ? 1 : -1),
+    (left, right) => right.createdAt - left.createdAt || (left.path < right.path ? 1 : -1),
   );
   return { directories, items };
 }

@@ -6,13 +6,7 @@ import type { SessionProgress } from '../../session/session-run';
 import { getDirectoryPath } from '../../support/paths';
 import { forEachSliced } from '../../support/scheduling';
 import { runDriveSession, type DriveSession } from '../drive-session';
-import {
-  getItemDate,
-  isMediaItem,
-  listOriginals,
-  type DriveFile,
-  type DriveItem,
-} from '../listing/drive-item';
+import { isMediaItem, listOriginals, type DriveFile, type DriveItem } from '../listing/drive-item';
 import { groupItems } from '../listing/group-items';
 import { readDirectory, walkDirectory } from '../listing/list-directory';
 import { LibraryContents } from './library-contents';
@@ -77,7 +71,7 @@ export function restoreFromDrive(
         library.hasSize(byteSize),
       );
       const fileSizes = mayBePresent ? [] : resources.map(({ byteSize }) => byteSize);
-      plannedTasks.push({ task: run.createTask(item), createdAt: getItemDate(item), fileSizes });
+      plannedTasks.push({ task: run.createTask(item), createdAt: item.createdAt, fileSizes });
     });
 
     const { freeBytes } = await engine.services.phone.getCapacity();
