@@ -84,6 +84,18 @@ describe('an older copy', () => {
     expect(app.readDriveFile('.portside/SHA256SUMS')).not.toContain(COPY_PATH);
   });
 
+  it('that the drive cannot read is copied again before the original goes', async () => {
+    const app = await startBackedUpEngine();
+    const { hashFile } = app.getVolume();
+    vi.spyOn(app.getVolume(), 'hashFile').mockImplementation((path, options) =>
+      path === COPY_PATH
+        ? Promise.reject(new PortsideError('ioError', 'bad sector'))
+        : hashFile(path, options),
+    );
+    expect((await app.backUp()).session.itemsDeleted).toBe(1);
+    expect(app.readDriveFile(`${MONTH_DIRECTORY}/IMG_0001_1.JPG`)).toBe('photo');
+  });
+
   it('is compared with its source, whatever the modification date says', async () => {
     const app = await startBackedUpEngine();
     writeTestFiles(app.directories.libraryDirectory, { 'IMG_0001.JPG': 'other' });

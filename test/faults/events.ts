@@ -59,7 +59,7 @@ export const CORRUPTIONS: Record<string, EventHandler> = {
     simulation.hasCorruptedIndex = true;
     return corruptText(simulation, await invoke());
   },
-  'volume.moveFile': async () => undefined,
+  'volume.moveFile': async (simulation) => void (simulation.hasDroppedRename = true),
   'storage.setItem': (simulation, { invoke, args: [key, value] }) =>
     invoke([key, corruptText(simulation, value)]),
   'storage.getItem': async (simulation, { invoke }) =>

@@ -27,6 +27,7 @@ export class Simulation {
   readonly firedEventKinds: string[] = [];
   readonly corruptedContents = new Set<string>();
   hasCorruptedIndex = false;
+  hasDroppedRename = false;
   target: FaultTarget;
   engine: Engine | null = null;
   private appProcess = { isKilled: false };
@@ -78,6 +79,8 @@ export class Simulation {
   /** One run without faults, after a new launch, has to finish the job. */
   async recover(): Promise<void> {
     await this.quitApp();
+    // Nothing notices the temporary file of such a rename until its volume is opened again.
+    if (this.hasDroppedRename) this.target.cutPower();
     const { result } = await this.runSession();
     const files = this.target.readFiles('current');
     this.violations.push(

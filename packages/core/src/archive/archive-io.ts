@@ -13,8 +13,10 @@ import { TEMPORARY_DIRECTORY } from './layout';
 import type { Manifest } from './manifest';
 import type { ManifestEntry } from './manifest-entry';
 import { ManifestLog } from './manifest-log';
+import { catchAbsence } from './volume-files';
 
 const READ_BACK_CONCURRENCY = 4;
+const MAX_READ_ATTEMPTS = 3;
 
 export type CopyState = 'intact' | 'missing' | 'changed';
 
@@ -81,10 +83,17 @@ export class ArchiveIo {
     return this.limitReadBacks(() => this.volume.hashFile(path, options));
   }
 
+  /** A file that an attached volume keeps failing to read, as over a bad sector, is `changed`. */
   async inspectCopy(path: string, expected: FileDigest, context: WorkContext): Promise<CopyState> {
-    const actual = await catchErrorCode(this.readBack(path, context), 'notFound', null);
-    if (!actual) return 'missing';
-    return hasSameDigest(actual, expected) ? 'intact' : 'changed';
+    for (let attemptCount = 0; attemptCount < MAX_READ_ATTEMPTS; attemptCount += 1) {
+      const reading = catchAbsence(this.volume, this.readBack(path, context));
+      const actual = await catchErrorCode(reading, 'ioError', 'unreadable' as const);
+      if (actual === null) return 'missing';
+      if (actual !== 'unreadable') return hasSameDigest(actual, expected) ? 'intact' : 'changed';
+    }
+    // Rejects when the volume is removed.
+    await this.volume.getInfo();
+    return 'changed';
   }
 
   /**
