@@ -84,6 +84,8 @@ export async function captureScenario(
       await runSteps();
     };
     await Promise.race([loadPage(), rejectOnFailure(page)]);
+    // The steps leave a browser's focus ring, which a phone does not draw.
+    await page.addStyleTag({ content: '* { outline: none !important; }' });
     for (const sizeName of sizeNames) {
       await page.setViewportSize(PHONE_SIZES[sizeName]);
       for (const colorScheme of schemes) {
