@@ -44,7 +44,12 @@ export function HelpIndex({ onOpenTopic }: { onOpenTopic: (topicId: HelpTopicId)
           />
         ))}
       {matches !== null && matches.length > 0 && (
-        <QuestionGroup title={matchCountText} topics={matches} onOpenTopic={onOpenTopic} />
+        <QuestionGroup
+          title={matchCountText}
+          topics={matches}
+          query={query}
+          onOpenTopic={onOpenTopic}
+        />
       )}
       {matches?.length === 0 && (
         <EmptyState

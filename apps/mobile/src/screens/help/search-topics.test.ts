@@ -1,5 +1,5 @@
-import { listHelpTopics } from './help-catalog';
-import { searchTopics } from './search-topics';
+import { getHelpTopic, listHelpTopics } from './help-catalog';
+import { findExcerpt, searchTopics } from './search-topics';
 
 function searchIds(query: string) {
   return searchTopics(listHelpTopics(), query).map((topic) => topic.id);
@@ -25,6 +25,10 @@ test.each([
 test.each(['VIDÉO', 'vide\u0301o', '  Vídeo? '])('"%s" matches what "video" does', (query) => {
   expect(searchIds(query)).toEqual(searchIds('video'));
   expect(searchIds(query)).not.toEqual([]);
+});
+
+test('the excerpt is the sentence that matches', () => {
+  expect(findExcerpt(getHelpTopic('driveFormat'), 'ntfs')).toBe('iPhone can’t write to NTFS.');
 });
 
 test('accents in a topic are ignored too', () => {

@@ -15,6 +15,16 @@ function countMatchingTerms(text: string, terms: readonly string[]): number {
   return terms.filter((term) => words.some((word) => word.startsWith(term))).length;
 }
 
+/** The sentence of `topic`'s answer that has the most words of `query`; the first among equals. */
+export function findExcerpt({ paragraphs }: HelpTopic, query: string): string {
+  const terms = splitIntoWords(query);
+  return paragraphs
+    .flatMap((paragraph) => paragraph.replace(/\. /g, '.\n').split('\n'))
+    .reduce((best, sentence) =>
+      countMatchingTerms(sentence, terms) > countMatchingTerms(best, terms) ? sentence : best,
+    );
+}
+
 /**
  * The topics in which each word of `query` starts a word. Matches in the question rank first, then
  * matches in the keywords.

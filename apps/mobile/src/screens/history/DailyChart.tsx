@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { formatBytes, formatDate, formatDay } from '../../i18n/formatters';
 import { BarChart } from './BarChart';
+import { Figure } from './Figure';
 
 interface DailyChartProps {
   sessions: readonly TransferSession[];
@@ -27,22 +28,8 @@ export function DailyChart({ sessions, now }: DailyChartProps) {
   return (
     <Card>
       <View style={styles.labels}>
-        <View accessible style={styles.figure}>
-          <Text variant="caption" color="secondary">
-            {t('chart.title', { count: days.length })}
-          </Text>
-          <Text variant="header" isTabular>
-            {formatBytes(totalBytes)}
-          </Text>
-        </View>
-        <View aria-hidden style={styles.figure}>
-          <Text variant="caption" color="secondary" style={styles.trailingText}>
-            {selectedDay.label}
-          </Text>
-          <Text variant="header" color="blue" isTabular style={styles.trailingText}>
-            {selectedDay.value}
-          </Text>
-        </View>
+        <Figure label={t('chart.title', { count: days.length })} value={formatBytes(totalBytes)} />
+        <Figure {...selectedDay} color="blue" textAlign="right" />
       </View>
       <View style={styles.plot}>
         <BarChart
@@ -67,7 +54,5 @@ export function DailyChart({ sessions, now }: DailyChartProps) {
 
 const styles = StyleSheet.create({
   labels: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
-  figure: { flexShrink: 1, justifyContent: 'space-between', gap: spacing.xxs },
-  trailingText: { textAlign: 'right' },
   plot: { gap: spacing.sm },
 });

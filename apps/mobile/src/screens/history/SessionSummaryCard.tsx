@@ -11,6 +11,7 @@ import { HELP_TOPIC_BY_ERROR_CODE } from '../../navigation/help-topics';
 import { HelpLink } from '../../navigation/HelpLink';
 import { describeResult, getSessionCategory } from '../../stores/session-messages';
 import { listSessionStatistics } from '../transfer/session-statistics';
+import { SummaryNotes } from '../transfer/SummaryNotes';
 import { describeSession } from './describe-session';
 
 export function SessionSummaryCard({ session }: { session: TransferSession }) {
@@ -30,6 +31,7 @@ export function SessionSummaryCard({ session }: { session: TransferSession }) {
       <Text>{endedAt === null ? t('items.unfinished') : describeResult(session)}</Text>
       {topicId && <HelpLink topicId={topicId} />}
       <StatisticGrid statistics={listSessionStatistics(session)} columnCount={3} />
+      <SummaryNotes session={session} isPast />
       {durationSec >= 1 && (
         <IconNote icon={Timer} text={t('duration', { duration: formatDuration(durationSec) })} />
       )}

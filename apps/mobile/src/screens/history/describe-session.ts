@@ -1,11 +1,10 @@
 import type { TransferSession } from '@portside/core';
 import type { Tone } from '@portside/theme';
 import type { LucideIcon } from 'lucide-react-native';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
-import Laptop from 'lucide-react-native/icons/laptop';
 import { i18n } from '../../i18n';
 import { formatBytes } from '../../i18n/formatters';
 import { getSessionCategory, getSessionOutcome } from '../../stores/session-messages';
+import { ICON_BY_KIND } from '../transfer/progress-presentation';
 
 export interface SessionDescription {
   title: string;
@@ -50,7 +49,7 @@ export function describeSession(session: TransferSession): SessionDescription {
   return {
     title: i18n.t(`transfer:kinds.${session.kind}`),
     tile: {
-      icon: session.targetType === 'computer' ? Laptop : HardDrive,
+      icon: ICON_BY_KIND[session.kind],
       tone: session.targetType === 'computer' ? 'purple' : 'blue',
     },
     status: { label: i18n.t(`history:statuses.${status}`), tone: TONE_BY_STATUS[status] },
