@@ -13,7 +13,7 @@ import { loadSharp } from '../media/codecs.cjs';
 import { startFakeRecording, type FakeRecording } from './recording';
 import { drawLensView, LENSES } from './scene';
 
-const PHOTO_PIXEL_HEIGHT = 1200;
+const PHOTO_PIXEL_HEIGHT = 960;
 const PHOTO_BYTE_SIZE = 2.5e6;
 
 interface FakeCameraState {

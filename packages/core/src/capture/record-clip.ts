@@ -36,11 +36,15 @@ function findStopCondition({ parts, connection, camera }: ClipOptions): StopReas
 
 /** The recorder reports every failure alike, so the cause is read from the drive and the phone. */
 async function explainFailure(options: ClipOptions): Promise<StopReason> {
-  const { drives } = options.parts;
+  const { drives, services } = options.parts;
   await drives.refresh();
   await drives.refreshCapacity();
   const freeBytes = drives.savedDrives.getState()[options.connection.driveId]?.freeBytes ?? 0;
-  return findStopCondition(options) ?? (isDriveFull(freeBytes) ? 'driveFull' : 'cameraError');
+  const condition = findStopCondition(options);
+  if (condition) return condition;
+  // iOS can end the recording before it reports that the app is in the background.
+  if (services.lifecycle.getState() === 'inactive') return 'leftApp';
+  return isDriveFull(freeBytes) ? 'driveFull' : 'cameraError';
 }
 
 async function waitForStopReason(

@@ -30,6 +30,10 @@ export function CameraView({ drive, isMicrophoneDenied }: CameraViewProps) {
   const { capture } = useEngine();
   const isVideoMode = useStore(capture.store, (state) => state.mode === 'video');
   const activity = useStore(capture.store, (state) => state.activity);
+  const blocker = useStore(capture.store, (state) => state.blocker);
+  const stopReason = useStore(capture.files.store, (state) => state.outcome?.file.stopReason);
+  // The notice about a clip that a full drive or an interruption stopped already names the blocker.
+  const hasBlockerNotice = activity === 'idle' && blocker !== stopReason;
   const isRecording = activity === 'recording';
   const hasControls = !isVideoMode || activity === 'idle';
   const paddingBottom = useBottomInset() + spacing.md;
@@ -37,6 +41,7 @@ export function CameraView({ drive, isMicrophoneDenied }: CameraViewProps) {
   return (
     <View style={styles.fill}>
       <Viewfinder style={StyleSheet.absoluteFill} />
+      {activity === 'takingPhoto' && <View style={[StyleSheet.absoluteFill, styles.dimmed]} />}
       <FocusArea />
       <DriveStatus drive={drive} />
       <View style={styles.middle}>
@@ -47,7 +52,7 @@ export function CameraView({ drive, isMicrophoneDenied }: CameraViewProps) {
         >
           {isRecording && <RecordingTimer />}
           <OutcomeNotice hasDrive />
-          {activity === 'idle' && <BlockerNotice />}
+          {hasBlockerNotice && <BlockerNotice />}
           {isVideoMode && isMicrophoneDenied && <NoSoundNotice isCompact={!hasControls} />}
         </ScrollView>
       </View>
