@@ -52,7 +52,7 @@ export function BarChart({ label, values, selectedIndex, selectionText, onSelect
         selectIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
       }
       onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => plotWidth > 0}
+      onStartShouldSetResponder={() => true}
       onResponderMove={selectTouchedBar}
       onResponderRelease={selectTouchedBar}
       style={styles.plot}
