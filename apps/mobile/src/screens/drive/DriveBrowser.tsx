@@ -1,15 +1,12 @@
 import { getDirectoryPath, isMediaItem, type DriveConnection } from '@portside/core';
 import { useNavigation } from '@react-navigation/native';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import List from 'lucide-react-native/icons/list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { formatItemCount } from '../../i18n/formatters';
 import { useDirectoryListing } from '../../stores/use-drive-query';
 import { Breadcrumbs } from './Breadcrumbs';
+import { BrowserActions } from './BrowserActions';
 import { getDirectoryTitle } from './directory-names';
 import { DirectoryList, type ListLayout } from './DirectoryList';
 import { DirectoryPlaceholder } from './DirectoryPlaceholder';
@@ -24,7 +21,7 @@ interface DriveBrowserProps {
 }
 
 export function DriveBrowser({ connection, directory, onOpenDirectory }: DriveBrowserProps) {
-  const { t } = useTranslation(['drive', 'common']);
+  const { t } = useTranslation('drive');
   const navigation = useNavigation();
   const query = useDirectoryListing(connection, directory);
   const selection = useSelection(directory);
@@ -37,7 +34,7 @@ export function DriveBrowser({ connection, directory, onOpenDirectory }: DriveBr
   );
   const directories = listing?.directories ?? [];
   const canRestore = directories.length + mediaPaths.length > 0;
-  const layout = mediaPaths.length > 0 ? chosenLayout : 'list';
+  const layout = mediaPaths.length > 0 ? chosenLayout : null;
   const isRoot = directory === '';
   const driveName = connection.info.name;
   const itemCount = directories.length + (listing?.items.length ?? 0);
@@ -52,21 +49,7 @@ export function DriveBrowser({ connection, directory, onOpenDirectory }: DriveBr
           onBack: () => onOpenDirectory(getDirectoryPath(directory)),
         };
   const actions = canRestore && (
-    <>
-      {mediaPaths.length > 0 && !selection.paths && (
-        <IconButton
-          icon={layout === 'grid' ? List : LayoutGrid}
-          label={t(layout === 'grid' ? 'showList' : 'showGrid')}
-          onPress={() => setChosenLayout(layout === 'grid' ? 'list' : 'grid')}
-        />
-      )}
-      <Button
-        label={t(selection.paths ? 'common:actions.cancel' : 'selection.start')}
-        variant="secondary"
-        isCompact
-        onPress={() => selection.setPaths(selection.paths ? null : [])}
-      />
-    </>
+    <BrowserActions layout={layout} onLayoutChange={setChosenLayout} selection={selection} />
   );
   const footer = canRestore && (
     <RestoreBar
@@ -86,7 +69,7 @@ export function DriveBrowser({ connection, directory, onOpenDirectory }: DriveBr
       <DirectoryList
         key={`${directory}/${chosenLayout}`}
         listing={listing}
-        layout={layout}
+        layout={layout ?? 'list'}
         selection={selection}
         hasFooter={canRestore}
         header={isRoot ? <DriveSummary connection={connection} /> : null}
