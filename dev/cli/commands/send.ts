@@ -1,6 +1,5 @@
 import { join } from 'node:path';
 import type { Companion } from '@portside/companion';
-import type { Engine } from '@portside/core';
 import type { Command } from 'commander';
 import { withEngine } from '../harness';
 import {
@@ -11,9 +10,8 @@ import {
   type PhoneOptions,
 } from '../options';
 import { printDiagnostic } from '../output';
+import { LOOPBACK_HOST, pairWithCompanion } from '../pairing';
 import { reportSession } from '../summary';
-
-const LOOPBACK_HOST = '127.0.0.1';
 
 interface SendOptions extends PhoneOptions {
   companionDirectory: string;
@@ -34,17 +32,6 @@ async function startLoopbackCompanion(options: SendOptions): Promise<Companion> 
   });
 }
 
-/** Pairs as a user would, with the PIN that the companion shows. */
-async function pairWithCompanion({ computers }: Engine, companion: Companion): Promise<void> {
-  const start = await computers.startPairing({ host: LOOPBACK_HOST, port: companion.port });
-  const { pairing } = await companion.getState();
-  if (start.status !== 'started' || pairing.kind !== 'pin') {
-    throw new Error(`pairing did not start: status ${start.status}`);
-  }
-  const { status } = await computers.confirmPairing(start.challenge, pairing.pin);
-  if (status !== 'paired') throw new Error(`pairing failed: status ${status}`);
-}
-
 export function createSendCommand(): Command {
   return createPhoneCommand('send')
     .description('start a companion on loopback, pair with it, and send the library')
@@ -53,9 +40,8 @@ export function createSendCommand(): Command {
     .action(async (options: SendOptions) => {
       const companion = await startLoopbackCompanion(options);
       await withEngine(options, async (engine) => {
-        await pairWithCompanion(engine, companion);
+        const targetId = await pairWithCompanion(engine, companion);
         engine.settings.update({ deleteAfterTransfer: options.delete });
-        const targetId = companion.computerId;
         reportSession(
           await engine.backups.start({
             kind: 'mac',
