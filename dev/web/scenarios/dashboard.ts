@@ -14,6 +14,8 @@ import {
 const DAY_MS = 86_400_000;
 const LONG_NAME = 'Alexandria’s SanDisk Extreme PRO Portable SSD (Family Archive 2019–2027)';
 
+const waitUntilMeasured = waitForText(/^[\d.]+ [MG]B$/);
+
 function getComputerId(engine: Engine): string | undefined {
   return engine.computers.pairing.getState().computer?.id;
 }
@@ -27,7 +29,7 @@ async function backUpSome(engine: Engine, assetCount: number) {
 export const fresh: Scenario = {
   drive: 'none',
   computer: 'none',
-  steps: [waitForText('not backed up')],
+  steps: [waitUntilMeasured],
 };
 
 export const scanning: Scenario = {
@@ -94,7 +96,7 @@ export const emptyLibrary: Scenario = {
 export const newDrive: Scenario = {
   drive: 'new',
   settings: { autoBackupOnConnect: true },
-  steps: [waitForText('Back up to this drive?')],
+  steps: [waitUntilMeasured, scrollToText('Back up to this drive?')],
 };
 
 export const notExternalDrive: Scenario = {
@@ -157,6 +159,7 @@ export const automaticBackupComplete: Scenario = {
 export const sessionPaused: Scenario = {
   setUp: ({ holds }) => holds.hold('write', 6),
   steps: [
+    waitUntilMeasured,
     press('Offload Now'),
     waitForHold(),
     press('Hide'),
@@ -184,7 +187,7 @@ export const largeFigures: Scenario = {
     drive: { name: LONG_NAME, totalBytes: 16e12, reservedBytes: 3.4e12 },
   },
   setUp: ({ services }) => repeatLibrary(services, 100_000),
-  steps: [waitForText('100,000 items')],
+  steps: [waitForText('100,000 items'), waitForText(/[GT]B( so far…)?$/)],
 };
 
 export const longNames: Scenario = {

@@ -10,7 +10,16 @@ import {
   waitForTextGone,
 } from '../scenario-kit';
 
-const offload = press('Offload Now');
+/** Waits for the library and the drive, so that the Dashboard behind the sheet is complete. */
+function pressOnDashboard(name: string): Step {
+  return async ({ ui }) => {
+    await ui.waitForText(/^(not|All) backed up$/);
+    await ui.waitForText(/^Originals /);
+    await ui.press({ name });
+  };
+}
+
+const offload = pressOnDashboard('Offload Now');
 const holdCopy: Scenario['setUp'] = ({ holds }) => holds.hold('write', 8);
 
 function pauseBy(interrupt: Step, text: string): Scenario {
@@ -35,7 +44,7 @@ export const nothingFits: Scenario = {
 export const copying: Scenario = {
   library: { photoCount: 120 },
   phone: { drive: { bytesPerSecond: 40e6 } },
-  steps: [offload, waitForText(/^[1-9]\d%$/), waitForTextGone('Estimating')],
+  steps: [offload, waitForText(/^[1-9]\d of 122 items$/), waitForTextGone('Estimating')],
 };
 
 export const notificationOffer: Scenario = {
@@ -56,7 +65,7 @@ export const largeFigures: Scenario = {
     repeatLibrary(services, 100_000);
     holds.hold('write', 1);
   },
-  steps: [offload, waitForText(/of 100,000$/)],
+  steps: [offload, waitForText(/of 100,000 items$/)],
 };
 
 export const pausedByUser = pauseBy(press('Pause'), 'You paused');
@@ -71,16 +80,12 @@ export const pausedBattery = pauseBy(
   'Battery low',
 );
 
-export const pausedBackground: Scenario = {
-  ...pauseBy(({ controls }) => controls.lifecycle.setState('background'), 'in the background'),
-  settings: { backgroundBackup: false },
-};
-
 export const pausedNetwork: Scenario = {
   computer: 'paired',
   setUp: ({ holds }) => holds.hold('upload', 6),
   steps: [
-    press('Send to Mac'),
+    waitForText('Online'),
+    pressOnDashboard('Send to Mac'),
     waitForHold(),
     ({ controls, holds }) => {
       controls.network.configure({ isOnline: false });
@@ -97,7 +102,7 @@ export const cancelledWithDeletionOffer: Scenario = {
   setUp: holdCopy,
   steps: [
     offload,
-    waitForText(/^[3-9] of 14$/),
+    waitForText(/^[3-9] of 14 items$/),
     press('Cancel'),
     press('Stop Transfer'),
     waitForText('Backup cancelled'),
@@ -145,5 +150,9 @@ export const failureList: Scenario = {
 export const everyNote: Scenario = {
   library: { cloudOnlyCount: 2 },
   phone: { ...notEnoughSpace.phone, permissions: { contacts: 'denied' } },
-  steps: [press('Full Backup'), press('Copy What Fits'), waitForText('Contacts were left out')],
+  steps: [
+    pressOnDashboard('Full Backup'),
+    press('Copy What Fits'),
+    waitForText('Contacts were left out'),
+  ],
 };

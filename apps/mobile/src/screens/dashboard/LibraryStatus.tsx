@@ -1,10 +1,12 @@
 import type { OverviewFigures } from '@portside/core';
 import { maxFontScales, spacing } from '@portside/theme';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { i18n } from '../../i18n';
 import { formatBytes, formatItemCount } from '../../i18n/formatters';
+import { useEngine } from '../../stores/contexts';
 import { useAccessReason } from './use-backup-action';
 
 interface StatusText {
@@ -13,7 +15,7 @@ interface StatusText {
   size?: string;
 }
 
-function describeState(state: 'noAccess' | 'scanning' | 'empty'): StatusText {
+function describeState(state: 'noAccess' | 'scanning' | 'empty' | 'noSelection'): StatusText {
   return {
     title: i18n.t(`dashboard:library.${state}.title`),
     detail: i18n.t(`dashboard:library.${state}.detail`),
@@ -27,12 +29,13 @@ function describeSize({ notBackedUpBytes, unmeasuredCount }: OverviewFigures): s
   return i18n.t('dashboard:library.measuringFrom', { size });
 }
 
-function describeFigures(figures: OverviewFigures | null): StatusText {
+function describeFigures(figures: OverviewFigures | null, isLimited: boolean): StatusText {
   if (!figures) return describeState('scanning');
-  if (figures.assetCount === 0) return describeState('empty');
+  if (figures.assetCount === 0) return describeState(isLimited ? 'noSelection' : 'empty');
   if (figures.notBackedUpCount === 0) {
+    // Limited access hides assets, so "all" would be a false promise.
     return {
-      title: i18n.t('dashboard:library.backedUp.title'),
+      title: i18n.t(`dashboard:library.backedUp.${isLimited ? 'limitedTitle' : 'title'}`),
       detail: i18n.t('dashboard:library.backedUp.detail', { count: figures.assetCount }),
     };
   }
@@ -46,7 +49,10 @@ function describeFigures(figures: OverviewFigures | null): StatusText {
 /** The count and size of what has no backup, or why there are none. */
 export function LibraryStatus({ figures }: { figures: OverviewFigures | null }) {
   const hasAccess = useAccessReason() === undefined;
-  const { title, detail, size } = hasAccess ? describeFigures(figures) : describeState('noAccess');
+  const isLimited = useStore(useEngine().library.store, (state) => state.access === 'limited');
+  const { title, detail, size } = hasAccess
+    ? describeFigures(figures, isLimited)
+    : describeState('noAccess');
   return (
     <View accessible style={styles.status}>
       <Text variant="heading" isTabular maxFontSizeMultiplier={maxFontScales.title}>

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Separator } from '../../components/Separator';
 import { Text } from '../../components/Text';
 import { useIsLargeText } from '../../components/theme';
 import { useEngine } from '../../stores/contexts';
@@ -36,7 +35,6 @@ export function OverviewCard({ now }: { now: number }) {
         </View>
       </View>
       {score && <HealthReasons reasons={score.reasons} />}
-      <Separator />
       {figures && <PhoneStorage figures={figures} />}
       <View style={styles.action}>
         <Button label={t('offload.action')} icon={HardDriveDownload} {...offload} />

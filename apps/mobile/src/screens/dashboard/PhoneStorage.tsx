@@ -10,10 +10,14 @@ import { formatBytes } from '../../i18n/formatters';
 /** Below this fraction of free space, the bar turns red. */
 const LOW_SPACE_FRACTION = 0.05;
 
+function isSpaceLow(freeBytes: number, totalBytes: number): boolean {
+  return freeBytes < totalBytes * LOW_SPACE_FRACTION;
+}
+
 export function PhoneStorage({ figures }: { figures: OverviewFigures }) {
   const { t } = useTranslation('dashboard');
   const { phoneFreeBytes: freeBytes, phoneTotalBytes: totalBytes } = figures;
-  const isLow = freeBytes < totalBytes * LOW_SPACE_FRACTION;
+  const isLow = isSpaceLow(freeBytes, totalBytes);
   return (
     <View style={styles.storage}>
       <View style={styles.labels}>
@@ -39,7 +43,7 @@ interface CapacityBarProps {
 export function CapacityBar({ label, freeBytes, totalBytes }: CapacityBarProps) {
   const { t } = useTranslation('dashboard');
   const { tones, storage } = useTheme();
-  const usedTone = freeBytes < totalBytes * LOW_SPACE_FRACTION ? 'red' : 'blue';
+  const usedTone = isSpaceLow(freeBytes, totalBytes) ? 'red' : 'blue';
   const segments = [
     { label: t('storage.used'), byteCount: totalBytes - freeBytes, color: tones[usedTone].graphic },
     { label: t('storage.free'), byteCount: freeBytes, color: storage.free },
@@ -48,7 +52,7 @@ export function CapacityBar({ label, freeBytes, totalBytes }: CapacityBarProps) 
 }
 
 const styles = StyleSheet.create({
-  storage: { gap: spacing.sm },
+  storage: { gap: spacing.sm, marginTop: spacing.xs },
   labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',

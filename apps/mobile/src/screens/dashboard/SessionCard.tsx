@@ -23,7 +23,7 @@ function describeProgress(progress: SessionProgress): string {
   if (phase === 'awaitingSpaceDecision') return i18n.t('dashboard:session.decide');
   if (session.state === 'paused') return i18n.t(`transfer:paused.${session.pauseReason}.title`);
   if (phase !== 'transferring') return i18n.t(`transfer:phase.${phase}`);
-  return i18n.t('dashboard:session.items', { ratio: formatItemRatio(progress) });
+  return formatItemRatio(progress);
 }
 
 /** Stands in for the Transfer sheet while that is hidden, and opens it. */

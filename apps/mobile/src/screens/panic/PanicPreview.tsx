@@ -8,13 +8,16 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { IconNote } from '../../components/IconNote';
 import { Row } from '../../components/Row';
-import { Separator } from '../../components/Separator';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/theme';
 import { formatBytes, formatDate, formatItemCount } from '../../i18n/formatters';
 import { ItemThumbnail } from '../transfer/ItemThumbnail';
 
 /** The sheet's content is not virtualised, and a selection may hold thousands of items. */
 const MAX_ROW_COUNT = 30;
+
+/** With large text the sheet's button follows the rows, so they have to be few. */
+const MAX_LARGE_TEXT_ROW_COUNT = 5;
 
 interface PanicPreviewProps {
   candidates: PanicCandidates;
@@ -25,10 +28,10 @@ export function PanicPreview({ candidates, selection }: PanicPreviewProps) {
   const { t } = useTranslation('panic');
   const { itemCount, isTargetReached } = selection;
   const size = formatBytes(selection.byteCount);
+  const rowCount = Math.min(itemCount, useIsLargeText() ? MAX_LARGE_TEXT_ROW_COUNT : MAX_ROW_COUNT);
   const isMeasuring = candidates.unmeasuredCount > 0;
   return (
     <View style={styles.preview}>
-      <Separator />
       {isMeasuring && (
         <IconNote
           icon={LoaderCircle}
@@ -46,14 +49,14 @@ export function PanicPreview({ candidates, selection }: PanicPreviewProps) {
               {t('selectionSize', { items: formatItemCount(itemCount), size })}
             </Text>
           </View>
-          {candidates.items.slice(0, Math.min(itemCount, MAX_ROW_COUNT)).map((item) => (
+          {candidates.items.slice(0, rowCount).map((item) => (
             <ItemRow key={item.assetId} item={item} />
           ))}
         </View>
       )}
-      {itemCount > MAX_ROW_COUNT && (
+      {itemCount > rowCount && (
         <Text variant="detail" color="secondary" isCentered>
-          {t('more', { count: itemCount - MAX_ROW_COUNT })}
+          {t('more', { count: itemCount - rowCount })}
         </Text>
       )}
     </View>

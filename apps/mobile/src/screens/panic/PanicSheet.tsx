@@ -37,7 +37,9 @@ export function PanicSheet({ onClose }: { onClose: () => void }) {
   const [includesFavorites, setIncludesFavorites] = useState(false);
   const candidates = usePanicCandidates(includesFavorites);
   const selection = candidates && selectPanicAssets(candidates, targetGb * BYTES_PER_GB);
-  const items = candidates && selection ? candidates.items.slice(0, selection.itemCount) : null;
+  const isSearching =
+    !candidates || (candidates.items.length === 0 && candidates.unmeasuredCount > 0);
+  const items = isSearching ? null : candidates.items.slice(0, selection?.itemCount);
 
   return (
     <Sheet

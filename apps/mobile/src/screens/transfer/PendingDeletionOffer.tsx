@@ -1,4 +1,4 @@
-import { radii, spacing } from '@portside/theme';
+import { radii, sizes, spacing } from '@portside/theme';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -86,6 +86,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radii.control,
-    backgroundColor: colors.inset,
+    borderWidth: sizes.border,
+    borderColor: colors.separator,
   },
 }));

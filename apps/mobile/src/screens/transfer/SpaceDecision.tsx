@@ -1,4 +1,4 @@
-import type { SpaceShortfall, TransferSession } from '@portside/core';
+import { SPACE_MARGIN_BYTES, type SpaceShortfall, type TransferSession } from '@portside/core';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { StatisticGrid } from '../../components/StatisticGrid';
@@ -35,6 +35,7 @@ export function SpaceDecision({ shortfall, session }: SpaceDecisionProps) {
               fitting: formatCount(shortfall.fittingItemCount),
               items: formatItemCount(shortfall.itemCount),
               size: formatBytes(shortfall.fittingBytes),
+              margin: formatBytes(SPACE_MARGIN_BYTES),
             })}
       </Text>
     </>

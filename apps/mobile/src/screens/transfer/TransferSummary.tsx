@@ -34,8 +34,8 @@ export function TransferSummary({ session, failures }: TransferSummaryProps) {
         <Banner
           icon={Trash}
           tone="blue"
-          title={t('recentlyDeleted.title', { size: formatBytes(session.bytesFreed) })}
-          message={t('recentlyDeleted.message')}
+          title={t('recentlyDeleted.title')}
+          message={t('recentlyDeleted.message', { size: formatBytes(session.bytesFreed) })}
           link={<HelpLink topicId="spaceNotFreed" onNavigate={dismissSummary} />}
         />
       )}

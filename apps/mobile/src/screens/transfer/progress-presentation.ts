@@ -14,7 +14,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Zap from 'lucide-react-native/icons/zap';
 import { i18n } from '../../i18n';
-import { formatCount } from '../../i18n/formatters';
+import { formatBytes, formatCount } from '../../i18n/formatters';
 import {
   describeOutcome,
   getSessionOutcome,
@@ -63,15 +63,22 @@ export function getProgressFraction({ bytesDone, bytesTotal }: TransferSession):
   return bytesTotal > 0 ? bytesDone / bytesTotal : 0;
 }
 
-/** "12 of 340", or "12 of 340+" while the scan may still add to the total. */
-export function formatRatio(done: string, total: string, isPlanning: boolean): string {
-  return i18n.t('transfer:progress.ratio', {
-    done,
-    total: isPlanning ? i18n.t('transfer:progress.growingTotal', { total }) : total,
-  });
+/** Marks a total to which the scan may still add. */
+function formatTotal(total: string, isPlanning: boolean): string {
+  return isPlanning ? i18n.t('transfer:progress.growingTotal', { total }) : total;
 }
 
 export function formatItemRatio({ session, isPlanning }: SessionProgress): string {
-  const finishedCount = session.itemsDone + session.itemsSkipped + session.itemsFailed;
-  return formatRatio(formatCount(finishedCount), formatCount(session.itemsTotal), isPlanning);
+  return i18n.t('transfer:progress.items', {
+    count: session.itemsTotal,
+    done: formatCount(session.itemsDone + session.itemsSkipped + session.itemsFailed),
+    total: formatTotal(formatCount(session.itemsTotal), isPlanning),
+  });
+}
+
+export function formatByteRatio({ session, isPlanning }: SessionProgress): string {
+  return i18n.t('transfer:progress.bytes', {
+    done: formatBytes(session.bytesDone),
+    total: formatTotal(formatBytes(session.bytesTotal), isPlanning),
+  });
 }
