@@ -177,3 +177,29 @@ export const confirmDelete: Scenario = {
   setUp: detail.setUp,
   steps: [...openOffload, press('Delete Record'), waitForText('Delete this record?')],
 };
+
+export const swipedLastRecord: Scenario = {
+  setUp: ({ runEngine }) => runEngine((engine) => seedSession(engine, { ageHours: 1 })),
+  steps: [
+    openScreen,
+    swipeLeft(/^Offload,/),
+    waitForDuration(600),
+    press('Delete'),
+    waitForText('will appear here'),
+  ],
+};
+
+export const itemsUnreadable: Scenario = {
+  async setUp({ runEngine, services }) {
+    await runEngine(backUpLibrary);
+    const { storage } = services;
+    services.storage = {
+      ...storage,
+      getItem: (key) =>
+        key.startsWith('items/')
+          ? Promise.reject(new Error(`injected read fault for key ${key}`))
+          : storage.getItem(key),
+    };
+  },
+  steps: [...openOffload, waitForText('couldn’t be opened')],
+};

@@ -40,7 +40,7 @@ export const confirmDeletion: Scenario = {
 
 export const keepOnPhone: Scenario = {
   settings: { deleteAfterTransfer: true, keepOnPhone: { favorites: true, recentDayCount: 90 } },
-  steps: [openScreen, press('Keep on iPhone'), waitForText('Items from the last')],
+  steps: [openScreen, press('Keep on iPhone'), waitForText('Recent items')],
 };
 
 export const contactsDenied: Scenario = {

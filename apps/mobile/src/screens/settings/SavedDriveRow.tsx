@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components/Dialog';
 import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
 import { formatBytes, formatDate } from '../../i18n/formatters';
 import { useEngine } from '../../stores/contexts';
 import { useAction } from '../../stores/use-action';
@@ -36,12 +35,8 @@ export function SavedDriveRow({ drive, isConnected, busyReason }: SavedDriveRowP
           date: formatDate(drive.lastSeenAt),
         })}
         onPress={() => setIsConfirming(true)}
-        accessibility={{ accessibilityHint: t('drives.forget.hint') }}
-        trailing={
-          <Text variant="label" color="red">
-            {t('drives.forget.short')}
-          </Text>
-        }
+        pill={{ label: t('drives.forget.short'), tone: 'red' }}
+        trailing={null}
       />
       <Dialog
         isVisible={isConfirming}
