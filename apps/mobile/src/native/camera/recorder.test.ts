@@ -23,6 +23,7 @@ async function startCamera(configuration: Partial<CameraConfiguration> = {}) {
   const videoOutput = { createRecorder: resolveTo(recorder), outputOrientation: 'up' };
   const orientation = { startOrientationUpdates: jest.fn(), stopOrientationUpdates: jest.fn() };
   const session = {
+    isRunning: true,
     configure: resolveTo([{}]),
     start: resolveTo(),
     stop: resolveTo(),
@@ -83,6 +84,17 @@ describe('the camera recorder', () => {
     expect(photo.saveToFileAsync).toHaveBeenCalledWith(`${DRIVE_PATH}/photo.JPG`);
     expect(photo.dispose).toHaveBeenCalled();
   });
+
+  it.each(['photo', 'video'] as const)(
+    'refuses a %s once the session has stopped',
+    async (mode) => {
+      const { camera, session } = await startCamera({ mode });
+      session.isRunning = false;
+      const capturing =
+        mode === 'photo' ? camera.takePhoto(DRIVE_URI) : camera.startRecording(DRIVE_URI, 1);
+      await expect(capturing).rejects.toMatchObject({ code: 'cameraUnavailable' });
+    },
+  );
 
   it('refuses a relative path, which would be on the phone', async () => {
     const { camera } = await startCamera();

@@ -45,6 +45,11 @@ export function createCameraRecorder(preview: Preview): CameraRecorder {
     subscriptions = [];
   }
 
+  /** AVFoundation raises an uncatchable exception for a capture on a session that is not running. */
+  function getRunningOutput(): FileOutput | undefined {
+    return session?.isRunning ? running?.file : undefined;
+  }
+
   async function start(configuration: CameraConfiguration, listener: CameraListener) {
     releaseConfiguration();
     const lens = (await loadLenses()).find(({ type }) => type === configuration.lensType);
@@ -66,6 +71,8 @@ export function createCameraRecorder(preview: Preview): CameraRecorder {
     subscriptions.push(followOrientation(orientationManager, file.output, listener));
     await session.start();
     running = { file, controller };
+    // `start` also resolves while an interruption keeps the session from running.
+    if (!session.isRunning) listener.onInterruptionChange(true);
   }
 
   return {
@@ -83,16 +90,18 @@ export function createCameraRecorder(preview: Preview): CameraRecorder {
       await awaitCameraCall('focusTo', focusing);
     },
     async takePhoto(fileUri) {
-      if (running?.file.mode !== 'photo') {
+      const file = getRunningOutput();
+      if (file?.mode !== 'photo') {
         throw new PortsideError('cameraUnavailable', 'camera is not running in photo mode');
       }
-      await capturePhoto(running.file.output, fileUri);
+      await capturePhoto(file.output, fileUri);
     },
     async startRecording(fileUri, maxFileBytes) {
-      if (running?.file.mode !== 'video') {
+      const file = getRunningOutput();
+      if (file?.mode !== 'video') {
         throw new PortsideError('cameraUnavailable', 'camera is not running in video mode');
       }
-      return startRecorder(running.file.output, fileUri, maxFileBytes);
+      return startRecorder(file.output, fileUri, maxFileBytes);
     },
   };
 }
