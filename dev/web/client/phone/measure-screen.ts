@@ -16,7 +16,7 @@ export interface ScreenMeasurements {
 // A native switch is larger on iOS than its browser counterpart, so it is left out.
 const CONTROL_SELECTOR = `button, a[href], textarea, input:not([role="switch"]), [tabindex="0"]:not(:empty),
   [role="button"], [role="tab"], [role="link"], [role="radio"], [role="checkbox"]`;
-const EXEMPT_SELECTOR = '[aria-disabled="true"], [inert], [data-system-ui]';
+const EXEMPT_SELECTOR = ':disabled, [aria-disabled="true"], [inert], [data-system-ui]';
 
 /** False when the point is outside the viewport, clipped, or under another element. */
 function isOnTop(element: Element, x: number, y: number): boolean {

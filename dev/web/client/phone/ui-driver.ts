@@ -37,7 +37,9 @@ function findControls({ name, role }: Locator): HTMLElement[] {
       .flatMap((candidateRole) =>
         scope.queryAllByRole(candidateRole, { name: matcher, hidden: true }),
       )
-      .filter((element) => isExposed(element) && element.ariaDisabled !== 'true');
+      .filter(
+        (element) => isExposed(element) && !element.matches(':disabled, [aria-disabled="true"]'),
+      );
   const exactMatches = query(name);
   return exactMatches.length > 0 ? exactMatches : query((actual) => matchesText(actual, name));
 }
