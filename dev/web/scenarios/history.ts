@@ -116,7 +116,6 @@ export const swipeToDelete: Scenario = {
 export const running: Scenario = {
   setUp: ({ holds }) => holds.hold('write', 4),
   steps: [
-    waitForText('free of 500 GB'),
     press('Offload Now'),
     waitForHold(),
     press('Hide'),
@@ -127,13 +126,7 @@ export const running: Scenario = {
 
 export const detailPaused: Scenario = {
   setUp: ({ controls }) => controls.battery.setStatus({ levelPct: 15, isCharging: false }),
-  steps: [
-    waitForText('free of 500 GB'),
-    press('Offload Now'),
-    press('Hide'),
-    ...openOffload,
-    waitForText('when it finishes'),
-  ],
+  steps: [press('Offload Now'), press('Hide'), ...openOffload, waitForText('when it finishes')],
 };
 
 export const detail: Scenario = {

@@ -64,7 +64,6 @@ export const confirmForget: Scenario = {
 export const driveInUse: Scenario = {
   setUp: ({ holds }) => holds.hold('write', 4),
   steps: [
-    waitForText('free of 500 GB'),
     press('Offload Now'),
     waitForHold(),
     press('Hide'),
