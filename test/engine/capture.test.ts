@@ -1,6 +1,6 @@
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
-import { PortsideError } from '@portside/core';
+import { checkDrive, PortsideError, restoreFromDrive } from '@portside/core';
 import { listFilePaths } from '@portside/dev/fakes';
 import { describe, expect, it, vi } from 'vitest';
 import {
@@ -49,6 +49,19 @@ describe('a capture', () => {
     await waitUntil(() =>
       expect(app.readDriveFile('.portside/SHA256SUMS').match(/Captures.*JPG/g)).toHaveLength(2),
     );
+  });
+
+  it('is covered by Check Drive and by Restore', async () => {
+    const app = await openCapture();
+    const { finished } = await recordFirstFragment(app);
+    await app.engine.capture.pressShutter();
+    await finished;
+
+    const driveId = app.getDriveId();
+    const { session } = await checkDrive(app.engine, driveId);
+    expect(session).toMatchObject({ state: 'completed', itemsDone: 1 });
+    await restoreFromDrive(app.engine, { driveId, directories: ['Captures'], itemPaths: [] });
+    expect(app.listPhoneAssetIds()).toHaveLength(1);
   });
 
   it('leaves no file when writing a photo fails', async () => {

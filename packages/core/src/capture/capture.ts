@@ -52,7 +52,8 @@ export class Capture {
       [...sources, services.lifecycle].map((it) => it.subscribe(() => this.synchronize()));
     this.screen = { hasAudio, subscriptions };
     this.synchronize();
-    void drives.refreshCapacity();
+    // A reading during the probe would count its file as used space.
+    if (!this.exclusiveOperation) void drives.refreshCapacity();
     void this.files.storePending();
   }
 
@@ -158,6 +159,8 @@ export class Capture {
         services.logError(error);
         await drives.refresh();
         return { status: 'failed', errorCode: getErrorCode(error) };
+      } finally {
+        await drives.refreshCapacity();
       }
     });
     this.update(connection === this.probedConnection ? { probe } : {});
