@@ -1,7 +1,7 @@
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createFakePhone, type FakePhoneOptions } from '@portside/dev/fakes';
+import { createFakePhone, type FakePhone, type FakePhoneOptions } from '@portside/dev/fakes';
 import {
   cleanupAsync,
   configure,
@@ -22,6 +22,7 @@ const views: Views = {
 };
 
 const temporaryDirectories: string[] = [];
+const phones: FakePhone[] = [];
 
 // The engine updates the screen whenever its I/O completes, which no `act` scope can enclose.
 beforeEach(() => {
@@ -30,6 +31,8 @@ beforeEach(() => {
 
 afterEach(async () => {
   await cleanupAsync();
+  // A transfer that a failed test left held would keep the process alive.
+  for (const phone of phones.splice(0)) phone.controls.dispose();
   for (const directory of temporaryDirectories.splice(0)) {
     await rm(directory, { recursive: true, force: true, maxRetries: 5 });
   }
@@ -69,7 +72,9 @@ export async function createTestPhone({
     await writeFile(join(directories.libraryDirectory, filename), Buffer.alloc(100_000, filename));
   }
   const driveDirectory = isDriveAttached ? directories.driveDirectory : undefined;
-  return { ...createFakePhone({ ...options, ...directories, driveDirectory }), ...directories };
+  const phone = createFakePhone({ ...options, ...directories, driveDirectory });
+  phones.push(phone);
+  return { ...phone, ...directories };
 }
 
 /** Renders the app without waiting for it to start. */

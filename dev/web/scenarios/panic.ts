@@ -10,7 +10,7 @@ export const preview: Scenario = { ...fullPhone, steps: [openSheet, waitForText(
 
 export const warning: Scenario = {
   ...fullPhone,
-  steps: [openSheet, waitForText('Copies to'), press(/^Free \d/), waitForText('iCloud Photos')],
+  steps: [openSheet, press(/^Free \d/), waitForText('iCloud Photos')],
 };
 
 export const noTarget: Scenario = { ...preview, drive: 'none' };

@@ -10,16 +10,7 @@ import {
   waitForTextGone,
 } from '../scenario-kit';
 
-/** Waits for the library and the drive, so that the Dashboard behind the sheet is complete. */
-function pressOnDashboard(name: string): Step {
-  return async ({ ui }) => {
-    await ui.waitForText(/^(not|All) backed up$/);
-    await ui.waitForText(/^Originals /);
-    await ui.press({ name });
-  };
-}
-
-const offload = pressOnDashboard('Offload Now');
+const offload = press('Offload Now');
 const holdCopy: Scenario['setUp'] = ({ holds }) => holds.hold('write', 8);
 
 function pauseBy(interrupt: Step, text: string): Scenario {
@@ -84,8 +75,7 @@ export const pausedNetwork: Scenario = {
   computer: 'paired',
   setUp: ({ holds }) => holds.hold('upload', 6),
   steps: [
-    waitForText('Online'),
-    pressOnDashboard('Send to Mac'),
+    press('Send to Mac'),
     waitForHold(),
     ({ controls, holds }) => {
       controls.network.configure({ isOnline: false });
@@ -135,8 +125,8 @@ export const deletionDeclined: Scenario = {
 
 export const failures: Scenario = {
   library: { isPlain: true },
-  setUp: async ({ controls }) => {
-    for (const assetId of (await controls.library.listAssetIds()).slice(0, 5))
+  setUp: ({ controls }) => {
+    for (const assetId of controls.library.listAssetIds().slice(0, 5))
       controls.sources.setFault(assetId, 'error');
   },
   steps: [offload, waitForText('Backup incomplete')],
@@ -150,9 +140,5 @@ export const failureList: Scenario = {
 export const everyNote: Scenario = {
   library: { cloudOnlyCount: 2 },
   phone: { ...notEnoughSpace.phone, permissions: { contacts: 'denied' } },
-  steps: [
-    pressOnDashboard('Full Backup'),
-    press('Copy What Fits'),
-    waitForText('Contacts were left out'),
-  ],
+  steps: [press('Full Backup'), press('Copy What Fits'), waitForText('Contacts were left out')],
 };

@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useIsLargeText } from './theme';
 
 export interface IconNoteProps {
   icon: LucideIcon;
@@ -14,9 +15,10 @@ export interface IconNoteProps {
 
 /** A line of secondary text after a small icon. */
 export function IconNote({ icon, text, tone = 'neutral', value }: IconNoteProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View accessible style={styles.note}>
-      <View style={styles.icon}>
+      <View style={isLargeText ? styles.largeTextIcon : styles.icon}>
         <Icon icon={icon} size="small" color={tone} />
       </View>
       <Text variant="detail" color="secondary" style={styles.text}>
@@ -34,5 +36,6 @@ export function IconNote({ icon, text, tone = 'neutral', value }: IconNoteProps)
 const styles = StyleSheet.create({
   note: { flexDirection: 'row', gap: spacing.sm },
   icon: { paddingTop: spacing.xxs },
+  largeTextIcon: { paddingTop: spacing.md },
   text: { flex: 1 },
 });
