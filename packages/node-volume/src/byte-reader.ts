@@ -1,5 +1,6 @@
-import { open } from 'node:fs/promises';
-import type { FileSource } from '@portside/core';
+import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
+import { PortsideError, type FileSource } from '@portside/core';
+import { MIN_THREADED_CHUNK_BYTES, readChunk } from './descriptors';
 
 /** A sequential reader that fills the caller's buffers, so that they can be reused. */
 export interface ByteReader {
@@ -15,15 +16,27 @@ export type OpenSource = (
 ) => Promise<ByteReader>;
 
 export async function openFileReader(filePath: string, offset = 0): Promise<ByteReader> {
-  const file = await open(filePath, 'r');
+  const descriptor = openSync(filePath, 'r');
+  const { size } = fstatSync(descriptor);
   let position = offset;
+  let lastRead = Promise.resolve(0);
+  let isClosed = false;
   return {
     async read(buffer) {
-      const { bytesRead } = await file.read(buffer, 0, buffer.length, position);
-      position += bytesRead;
-      return bytesRead;
+      if (isClosed) throw new PortsideError('ioError', `reader is closed: ${filePath}`);
+      const byteCount =
+        size - position < MIN_THREADED_CHUNK_BYTES
+          ? readSync(descriptor, buffer, 0, buffer.length, position)
+          : await (lastRead = readChunk(descriptor, buffer, position));
+      position += byteCount;
+      return byteCount;
     },
-    close: () => file.close(),
+    async close() {
+      if (isClosed) return;
+      isClosed = true;
+      await Promise.allSettled([lastRead]);
+      closeSync(descriptor);
+    },
   };
 }
 

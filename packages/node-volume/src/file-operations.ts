@@ -1,5 +1,5 @@
-import { constants, lstatSync, renameSync } from 'node:fs';
-import { lstat, open, readdir, stat, type FileHandle } from 'node:fs/promises';
+import { constants, futimesSync, lstatSync, openSync, renameSync, statSync } from 'node:fs';
+import { lstat, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import {
   PortsideError,
@@ -9,23 +9,10 @@ import {
   type WriteOptions,
 } from '@portside/core';
 import type { ByteReader } from './byte-reader';
+import { flushDescriptor, readChunk, withDescriptor, writeChunk } from './descriptors';
 import { catchMissing, getSystemErrorCode } from './errors';
 import { streamBytes } from './stream-bytes';
-
-/** A large file is written out as it grows, so that little is left for its final flush. */
-const WRITEBACK_INTERVAL_BYTES = 32 * 1_048_576;
-
-async function withFile<Result>(
-  opening: Promise<FileHandle>,
-  operation: (file: FileHandle) => Promise<Result>,
-): Promise<Result> {
-  const file = await opening;
-  try {
-    return await operation(file);
-  } finally {
-    await file.close();
-  }
-}
+import { withWriteback } from './writeback';
 
 export async function listEntries(directory: string): Promise<DirectoryEntry[]> {
   const entries = await Promise.all(
@@ -41,9 +28,9 @@ export async function listEntries(directory: string): Promise<DirectoryEntry[]> 
 }
 
 export function appendAndFlush(filePath: string, text: string): Promise<void> {
-  return withFile(open(filePath, 'a'), async (file) => {
-    await file.writeFile(text);
-    await file.sync();
+  return withDescriptor(openSync(filePath, 'a'), async (descriptor) => {
+    await writeChunk(descriptor, Buffer.from(text));
+    await flushDescriptor(descriptor);
   });
 }
 
@@ -52,56 +39,49 @@ export function writeNewFile(
   filePath: string,
   options: WriteOptions,
 ): Promise<FileDigest> {
-  return withFile(open(filePath, 'wx'), async (file) => {
-    let unflushedBytes = 0;
-    let writeback = Promise.resolve();
-    const digest = await streamBytes(reader, options, async (chunk) => {
-      for (let offset = 0; offset < chunk.length;) {
-        offset += (await file.write(chunk, offset)).bytesWritten;
-      }
-      unflushedBytes += chunk.length;
-      if (unflushedBytes < WRITEBACK_INTERVAL_BYTES) return;
-      unflushedBytes = 0;
-      await writeback;
-      writeback = file.datasync();
-      // Marks a rejection as handled until the next `await writeback` throws it.
-      void Promise.allSettled([writeback]);
-    });
-    await writeback;
+  return withDescriptor(openSync(filePath, 'wx'), async (descriptor) => {
+    const digest = await withWriteback(descriptor, (addBytes) =>
+      streamBytes(reader, options, async (chunk) => {
+        await writeChunk(descriptor, chunk);
+        await addBytes(chunk.length);
+      }),
+    );
     const modifiedAt = new Date(options.modifiedAt);
-    await file.utimes(modifiedAt, modifiedAt);
+    futimesSync(descriptor, modifiedAt, modifiedAt);
     return digest;
   });
 }
 
 export async function flushPath(absolutePath: string): Promise<void> {
-  if (process.platform !== 'win32') return withFile(open(absolutePath, 'r'), (file) => file.sync());
   // Windows flushes only files that are open for writing. NTFS journals directory entries itself.
-  if ((await stat(absolutePath)).isFile())
-    await withFile(open(absolutePath, 'r+'), (file) => file.sync());
+  const isWindows = process.platform === 'win32';
+  if (isWindows && !statSync(absolutePath).isFile()) return;
+  await withDescriptor(openSync(absolutePath, isWindows ? 'r+' : 'r'), flushDescriptor);
 }
 
 /**
  * Node defines `O_DIRECT` on Linux only, and a filesystem with no direct I/O (tmpfs, some FUSE and
  * network mounts) refuses it with EINVAL. There the system may answer from its cache.
  */
-async function openUncached(filePath: string): Promise<FileHandle> {
+function openUncached(filePath: string): number {
   try {
-    return await open(filePath, constants.O_RDONLY | constants.O_DIRECT);
+    return openSync(filePath, constants.O_RDONLY | constants.O_DIRECT);
   } catch (error) {
-    if (getSystemErrorCode(error) === 'EINVAL') return open(filePath, 'r');
+    if (getSystemErrorCode(error) === 'EINVAL') return openSync(filePath, 'r');
     throw error;
   }
 }
 
 export function hashUncached(filePath: string, options?: StreamOptions): Promise<FileDigest> {
-  return withFile(openUncached(filePath), (file) => {
+  return withDescriptor(openUncached(filePath), (descriptor) => {
+    let position = 0;
     let isAtEnd = false;
     const read = async (buffer: Uint8Array) => {
       if (isAtEnd) return 0;
-      const { bytesRead } = await file.read(buffer, 0, buffer.length, null);
-      isAtEnd = bytesRead < buffer.length;
-      return bytesRead;
+      const byteCount = await readChunk(descriptor, buffer, position);
+      position += byteCount;
+      isAtEnd = byteCount < buffer.length;
+      return byteCount;
     };
     return streamBytes({ read }, options);
   });

@@ -3,3 +3,4 @@ export { createDigester, type Digester } from './digester';
 export { assertNotAborted, getSystemErrorCode, toPortsideError } from './errors';
 export { createNodeVolume, type NodeVolumeOptions } from './node-volume';
 export { streamBytes } from './stream-bytes';
+export { writeStream } from './write-stream';

@@ -1,13 +1,11 @@
 import type { FileDigest, StreamOptions } from '@portside/core';
 import { acquireBuffer, releaseBuffer } from './buffer-pool';
 import type { ByteReader } from './byte-reader';
+import { MIN_THREADED_CHUNK_BYTES } from './descriptors';
 import { createInlineDigester, createThreadedDigester, type AsyncDigester } from './digester';
 import { assertNotAborted } from './errors';
 
 const MAX_PENDING_CHUNK_COUNT = 4;
-
-/** Below this, hashing takes less time than passing the stream to a thread. */
-const MIN_THREADED_CHUNK_BYTES = 262_144;
 
 /**
  * Reads `reader` to its end, hashing each chunk and passing it to `writeChunk`. Reading, hashing

@@ -1,4 +1,4 @@
-import { access, constants, statfs } from 'node:fs/promises';
+import { accessSync, constants, statfsSync } from 'node:fs';
 import { basename } from 'node:path';
 import type { VolumeInfo } from '@portside/core';
 import { getSystemErrorCode } from './errors';
@@ -6,21 +6,21 @@ import { getSystemErrorCode } from './errors';
 const LINUX_FAT_FILESYSTEM_TYPE = 0x4d44;
 const FAT_MAX_FILE_BYTES = 2 ** 32 - 1;
 
-export async function getVolumeInfo(directory: string): Promise<VolumeInfo> {
-  const { type, bsize, blocks, bavail } = await statfs(directory);
+export function getVolumeInfo(directory: string): VolumeInfo {
+  const { type, bsize, blocks, bavail } = statfsSync(directory);
   return {
     name: basename(directory),
     totalBytes: blocks * bsize,
     freeBytes: bavail * bsize,
     clusterBytes: bsize,
     maxFileBytes: type === LINUX_FAT_FILESYSTEM_TYPE ? FAT_MAX_FILE_BYTES : null,
-    isReadOnly: await isReadOnly(directory),
+    isReadOnly: isReadOnly(directory),
   };
 }
 
-async function isReadOnly(directory: string): Promise<boolean> {
+function isReadOnly(directory: string): boolean {
   try {
-    await access(directory, constants.W_OK);
+    accessSync(directory, constants.W_OK);
     return false;
   } catch (error) {
     if (['EROFS', 'EACCES', 'EPERM'].includes(getSystemErrorCode(error))) return true;

@@ -1,6 +1,12 @@
 import { toPortsideError } from '@portside/node-volume';
 
-/** Gives a rejection from `node:fs` its `PortsideError` code. */
-export function convertFileErrors<Result>(operation: Promise<Result>): Promise<Result> {
-  return operation.catch((error: unknown) => Promise.reject(toPortsideError(error)));
+/** Gives an error from `node:fs` its `PortsideError` code. */
+export async function convertFileErrors<Result>(
+  operation: () => Result | Promise<Result>,
+): Promise<Result> {
+  try {
+    return await operation();
+  } catch (error) {
+    throw toPortsideError(error);
+  }
 }

@@ -11,7 +11,11 @@ export async function readJsonFile<Value>(
   path: string,
   schema: z.ZodType<Value>,
 ): Promise<Value | null> {
-  const text = await catchErrorCode(convertFileErrors(readFile(path, 'utf8')), 'notFound', null);
+  const text = await catchErrorCode(
+    convertFileErrors(() => readFile(path, 'utf8')),
+    'notFound',
+    null,
+  );
   if (text === null) return null;
   try {
     return schema.parse(JSON.parse(text));

@@ -1,4 +1,5 @@
-import { copyFile, stat, utimes, writeFile } from 'node:fs/promises';
+import { statSync, utimesSync } from 'node:fs';
+import { copyFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -10,9 +11,9 @@ import {
   UPLOADS_DIRECTORY,
   type DriveVolume,
 } from '@portside/core';
+import { writeStream } from '@portside/node-volume';
 import { RefusalError } from '@portside/protocol';
 import { convertFileErrors } from './file-errors';
-import { writeBody } from './write-body';
 
 /** Left free for the manifest and for the computer's other work. */
 export const RESERVED_BYTES = 100_000_000;
@@ -41,7 +42,7 @@ export function createUploadStore(backupDirectory: string, volume: DriveVolume) 
   const getFilePath = (name: string) => join(backupDirectory, UPLOADS_DIRECTORY, name);
 
   async function getOffset({ name }: Upload): Promise<number> {
-    const stats = convertFileErrors(stat(getFilePath(name)));
+    const stats = convertFileErrors(() => statSync(getFilePath(name), { throwIfNoEntry: false }));
     return (await catchErrorCode(stats, 'notFound', null))?.size ?? 0;
   }
 
@@ -77,8 +78,8 @@ export function createUploadStore(backupDirectory: string, volume: DriveVolume) 
         );
       }
       await assertCapacity([{ ...upload, offset }]);
-      await convertFileErrors(
-        writeBody(body, getFilePath(upload.name), offset, (byteCount) => {
+      await convertFileErrors(() =>
+        writeStream(body, getFilePath(upload.name), offset, (byteCount) => {
           write.remainingBytes -= byteCount;
           onChunk(byteCount);
         }),
@@ -127,8 +128,10 @@ export function createUploadStore(backupDirectory: string, volume: DriveVolume) 
     ) {
       const { modifiedAt, isShared } = options;
       return lock(upload.name, async () => {
-        await convertFileErrors(extractFile(upload, targetPath, isShared));
-        await convertFileErrors(utimes(join(backupDirectory, targetPath), modifiedAt, modifiedAt));
+        await convertFileErrors(() => extractFile(upload, targetPath, isShared));
+        await convertFileErrors(() =>
+          utimesSync(join(backupDirectory, targetPath), modifiedAt, modifiedAt),
+        );
       });
     },
 
