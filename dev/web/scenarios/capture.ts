@@ -1,20 +1,8 @@
 import { PortsideError } from '@portside/core';
-import {
-  press,
-  type Scenario,
-  type Step,
-  waitForDuration,
-  waitForText,
-  waitForTextGone,
-} from '../scenario-kit';
+import { press, type Scenario, type Step, waitForText, waitForTextGone } from '../scenario-kit';
 
 const openCapture = press('Capture', { role: 'tab' });
-const waitUntilReady = [
-  openCapture,
-  press('1×'),
-  waitForTextGone('Measuring'),
-  waitForDuration(300),
-];
+const waitUntilReady = [openCapture, press('1×'), waitForTextGone('Measuring')];
 const startRecording = [...waitUntilReady, press('Start Recording'), waitForText('0:02')];
 const drive = { reservedBytes: 412e9 };
 
@@ -85,7 +73,6 @@ export const videoSaved = createScenario([
 export const photoSaved = createScenario([
   ...waitUntilReady,
   press('Photo', { role: 'radio' }),
-  waitForDuration(300),
   press('Take Photo'),
   waitForText('Photo saved'),
 ]);
