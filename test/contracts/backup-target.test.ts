@@ -84,6 +84,23 @@ describe.each(Object.entries(IMPLEMENTATIONS))('BackupTarget contract: %s', (_na
     expect(contents.map(String)).toEqual(['a', 'b', 'c']);
   });
 
+  it('gives each edit of one original its own stem, also after they have shared one', async () => {
+    const storeEdit = (assetId: string) =>
+      storeAsset(assetId, [
+        createFile('photo'),
+        createFile(assetId, 'Render.JPG', 'fullSizePhoto'),
+      ]);
+    for (const assetId of ['a', 'b']) await storeAsset(assetId, [createFile('photo')]);
+    for (const assetId of ['b', 'c', 'b', 'c']) await storeEdit(assetId);
+    expect(await listNames()).toEqual([
+      'IMG_0001.JPG',
+      'IMG_0001_1.JPG',
+      'IMG_0001_1_edited.JPG',
+      'IMG_0001_2.JPG',
+      'IMG_0001_2_edited.JPG',
+    ]);
+  });
+
   it('writes a missing file again, and leaves a changed one as it is', async () => {
     await storeAsset('a', [createFile('photo')]);
     rmSync(getPath('IMG_0001.JPG'));

@@ -103,6 +103,21 @@ it('lets two phones share a drive, also when their identifiers are equal', async
   ]);
 });
 
+it.each([
+  ['a stem of its own to a different edit', { 'a_edited.JPG': 'first' }, 4],
+  ['the same stem to a later edit', {}, 2],
+])("gives %s of another phone's original", async (_name, firstEdit, expectedFileCount) => {
+  const first = await startTestEngine({ 'a.JPG': 'photo', ...firstEdit });
+  await first.backUp();
+  const { driveDirectory } = first.directories;
+  const second = await startTestEngine(
+    { 'a.JPG': 'photo', 'a_edited.JPG': 'other' },
+    { driveDirectory },
+  );
+  await second.backUp();
+  expect(second.listDriveFiles()).toHaveLength(expectedFileCount);
+});
+
 describe('an identical file that no entry references', () => {
   it.each(['IMG_0001.HEIC', 'IMG_0001.MOV'])('is indexed, not copied: %s', async (name) => {
     const app = await startTestEngine(LIVE_PHOTO);

@@ -68,6 +68,17 @@ export function checkNoDuplicate(files: BackupFiles, corruptedContents: Readonly
   });
 }
 
+/** Restore makes one asset of a stem, so only identical assets may share a primary file. */
+export function checkNoSharedStem(files: BackupFiles): string[] {
+  const entries = [...readAssetEntries(files).values()];
+  const listPaths = ({ resources }) => resources.map(({ path }) => path);
+  return entries.flatMap((entry) => {
+    const first = entries.find((other) => listPaths(other)[0] === listPaths(entry)[0]);
+    const isIdentical = String(listPaths(first)) === String(listPaths(entry));
+    return isIdentical ? [] : [`${entry.assetId} shares a stem with ${first.assetId}`];
+  });
+}
+
 export function checkNoTemporaryFile(files: BackupFiles): string[] {
   return listFiles(files, /^\.portside\/tmp\//).map(([path]) => `${path} is orphaned`);
 }

@@ -15,7 +15,7 @@ export interface MemoryAsset {
 export interface AssetTemplate extends Partial<AssetDetails> {
   assetId: string;
   filenames: Partial<Record<ResourceType, string>>;
-  /** Assets with the same `contentKey` have the same bytes. The default is `assetId`. */
+  /** The `assetId` of the asset whose bytes this one has. Every content starts with such an id. */
   contentKey?: string;
 }
 
@@ -32,6 +32,9 @@ export function createMemoryPhone(templates: readonly AssetTemplate[]) {
   const deletedAssets: MemoryAsset[] = [];
   /** Every content that a resource has ever had. */
   const contents = new Set<string>();
+  const duplicateIds = templates.flatMap(({ assetId, contentKey }) =>
+    contentKey ? [assetId, contentKey] : [],
+  );
   const items = new Map<string, string>();
   const secrets = new Map<string, string>();
 
@@ -97,6 +100,9 @@ export function createMemoryPhone(templates: readonly AssetTemplate[]) {
     assets,
     deletedAssets,
     contents,
+    duplicateIds,
+    /** True once one of two identical assets is edited, which gives each its own copy. */
+    hasDivergedDuplicate: false,
     readSource,
     promptSizes: [] as number[],
     declinesDeletion: false,
@@ -106,6 +112,7 @@ export function createMemoryPhone(templates: readonly AssetTemplate[]) {
     editAsset(asset: MemoryAsset) {
       const { assetId, modifiedAt } = asset.details;
       const contentKey = `${assetId} ${modifiedAt}`;
+      phone.hasDivergedDuplicate ||= duplicateIds.includes(assetId);
       asset.details = { ...asset.details, modifiedAt: modifiedAt + 1 };
       asset.resources = [
         ...asset.resources.filter(({ type }) => !/^(fullSize|adjustment)/.test(type)),

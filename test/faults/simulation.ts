@@ -83,10 +83,15 @@ export class Simulation {
     if (this.hasDroppedRename) this.target.cutPower();
     const { result } = await this.runSession();
     const files = this.target.readFiles('current');
+    const divergedIds = this.phone.hasDivergedDuplicate ? this.phone.duplicateIds : [];
+    const uniqueFiles = [...files].filter(
+      ([, bytes]) => !divergedIds.includes(String(bytes).split(' ')[0]),
+    );
     this.violations.push(
       ...(result.session.state === 'completed' ? [] : [`recovery ${result.session.state}`]),
       ...[...this.phone.assets.keys()].map((assetId) => `${assetId} is still on the phone`),
-      ...oracle.checkNoDuplicate(files, this.corruptedContents),
+      ...oracle.checkNoDuplicate(new Map(uniqueFiles), this.corruptedContents),
+      ...oracle.checkNoSharedStem(files),
       ...oracle.checkNoTemporaryFile(files),
       ...(this.hasCorruptedIndex ? [] : oracle.checkChecksums(files)),
     );

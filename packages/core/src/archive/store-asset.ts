@@ -13,13 +13,13 @@ import {
   type PlacementScope,
 } from './asset-placement';
 import { MEDIA_DIRECTORY, TEMPORARY_DIRECTORY } from './layout';
-import type { Manifest } from './manifest';
 import {
   describeStoredFile,
   withPreparedFiles,
   type IncomingFile,
   type PreparedFile,
 } from './staged-file';
+import { listJoinablePrimaryPaths } from './stem-sharing';
 
 export interface IncomingAsset {
   installationId: string;
@@ -61,14 +61,6 @@ async function commitAsset(
   return { resources, isDuplicate: placements.every((placement) => placement.isPresent) };
 }
 
-/** Stems that hold this primary content, the asset's own first. */
-function listKnownPrimaryPaths(manifest: Manifest, asset: IncomingAsset, sha256: string): string[] {
-  const ownPath = manifest.getAssetEntry(asset.installationId, asset.assetId)?.resources[0]?.path;
-  return manifest
-    .findPrimaryPaths(sha256)
-    .sort((left, right) => Number(right === ownPath) - Number(left === ownPath));
-}
-
 async function placeAsset(
   scope: PlacementScope,
   asset: IncomingAsset,
@@ -76,10 +68,11 @@ async function placeAsset(
   files: PreparedFile[],
 ): Promise<StoredAsset> {
   const { io, manifest } = scope;
+  const hashes = files.map((file) => file.digest.sha256);
   const changedPaths: string[] = [];
 
   async function commitUnderUsableStem(): Promise<StoredAsset> {
-    for (const primaryPath of listKnownPrimaryPaths(manifest, asset, primary.digest.sha256)) {
+    for (const primaryPath of listJoinablePrimaryPaths(manifest, asset, hashes)) {
       const match = await matchKnownStem(scope, primaryPath, files);
       if (match.isUsable)
         return commitAsset(io, asset, await completePlacements(scope, match, files));
