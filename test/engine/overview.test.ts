@@ -1,5 +1,6 @@
+import { rmSync } from 'node:fs';
 import { getHealthScore, rankPanicCandidates, selectPanicAssets } from '@portside/core';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createPhotoFiles, startTestEngine, type TestEngine } from './test-engine';
 
 async function scanLibrary({ engine }: TestEngine) {
@@ -23,6 +24,27 @@ describe('the health score', () => {
     expect(await readHealth(app)).toMatchObject({ value: 90, notBackedUpCount: 0 });
     await app.engine.drives.forget(app.getDriveId());
     expect((await readHealth(app)).value).toBe(0);
+  });
+
+  it('counts a drive that was erased and used again as one target', async () => {
+    const app = await startTestEngine(createPhotoFiles(4));
+    await app.backUp();
+    await app.restart(() => {
+      rmSync(app.directories.driveDirectory, { recursive: true });
+      app.controls.drive.plug();
+    });
+    expect((await readHealth(app)).value).toBe(0);
+    await app.backUp();
+    expect((await readHealth(app)).targetCount).toBe(1);
+  });
+
+  it('drops on connection when files were removed from the drive', async () => {
+    const app = await startTestEngine(createPhotoFiles(4), { isAutomated: true });
+    app.engine.settings.update({ autoBackupOnConnect: false });
+    await app.backUp();
+    await app.restart(() => rmSync(app.getDrivePath('Media'), { recursive: true }));
+    const expectUnprotected = async () => expect((await readHealth(app)).notBackedUpCount).toBe(4);
+    await vi.waitFor(expectUnprotected, { timeout: 30_000 });
   });
 
   it('counts a failed item and an edited one, but not one that is only in iCloud', async () => {

@@ -7,8 +7,11 @@ const COMPUTER_POLL_INTERVAL_MS = 5000;
 export function watchDrives({ services, drives, sessions }: Engine): Unsubscribe {
   const subscriptions = [
     drives.store.subscribe(({ connection }, previous) => {
-      if (connection !== previous.connection)
-        connection?.synchronizeRecords().catch(services.logError);
+      if (!connection || connection === previous.connection) return;
+      connection
+        .synchronizeRecords()
+        .then(() => connection.checkRecordedFiles())
+        .catch(services.logError);
     }),
     sessions.store.subscribe(({ progress }) => {
       if (progress?.session.endedAt) void drives.refreshCapacity();

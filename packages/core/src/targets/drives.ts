@@ -163,6 +163,14 @@ export class Drives {
       },
     });
     this.store.setState({ connection });
+    if (!savedDrive) await this.forgetErasedDrives(id, volume.bookmark);
+  }
+
+  /** A bookmark that now opens a new drive belonged to one that has been erased. */
+  private async forgetErasedDrives(newDriveId: string, bookmark: string): Promise<void> {
+    for (const drive of Object.values(this.savedDrives.getState())) {
+      if (drive.id !== newDriveId && drive.bookmark === bookmark) await this.forget(drive.id);
+    }
   }
 
   private async disconnect(): Promise<void> {
