@@ -1,7 +1,8 @@
 import { constants, futimesSync, lstatSync, openSync, renameSync, statSync } from 'node:fs';
-import { lstat, readdir } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readdir } from 'node:fs/promises';
+import { sep } from 'node:path';
 import {
+  forEachSliced,
   PortsideError,
   type DirectoryEntry,
   type FileDigest,
@@ -10,21 +11,20 @@ import {
 } from '@portside/core';
 import type { ByteReader } from './byte-reader';
 import { flushDescriptor, readChunk, withDescriptor, writeChunk } from './descriptors';
-import { catchMissing, getSystemErrorCode } from './errors';
+import { getSystemErrorCode } from './errors';
 import { streamBytes } from './stream-bytes';
 import { withWriteback } from './writeback';
 
 export async function listEntries(directory: string): Promise<DirectoryEntry[]> {
-  const entries = await Promise.all(
-    (await readdir(directory)).map(async (name) => {
-      const stats = await catchMissing(lstat(join(directory, name)));
-      if (!stats?.isFile() && !stats?.isDirectory()) return [];
-      const isDirectory = stats.isDirectory();
-      const byteSize = isDirectory ? 0 : stats.size;
-      return [{ name, isDirectory, byteSize, modifiedAt: Math.round(stats.mtimeMs) }];
-    }),
-  );
-  return entries.flat();
+  const entries: DirectoryEntry[] = [];
+  await forEachSliced(await readdir(directory), (name) => {
+    const stats = lstatSync(`${directory}${sep}${name}`, { throwIfNoEntry: false });
+    if (!stats?.isFile() && !stats?.isDirectory()) return;
+    const isDirectory = stats.isDirectory();
+    const byteSize = isDirectory ? 0 : stats.size;
+    entries.push({ name, isDirectory, byteSize, modifiedAt: Math.round(stats.mtimeMs) });
+  });
+  return entries;
 }
 
 export function appendAndFlush(filePath: string, text: string): Promise<void> {
