@@ -1,5 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 import type { Browser, Page } from 'playwright-core';
 import { FRAMED_APP_PATH, PHONE_SIZES, type PhoneSizeName } from '../web/phone-sizes';
 import type { Scenario } from '../web/scenario-kit';
@@ -52,6 +53,26 @@ function rejectOnFailure(page: Page): Promise<never> {
   });
 }
 
+/**
+ * Writes one image and resolves to its problems. Text that appeared, moved or changed while the
+ * image was taken, such as a timer, is not audited: its pixels may belong to another frame.
+ */
+async function captureVariant(
+  page: Page,
+  simulator: Simulator,
+  imagePath: string,
+): Promise<string[]> {
+  const { appPage } = simulator.store.getState();
+  if (!appPage) throw new Error('the page of the app is not connected');
+  const before = await appPage.measureScreen();
+  const screenshot = await page.screenshot({ path: imagePath });
+  const after = await appPage.measureScreen();
+  const texts = after.texts.filter((text) =>
+    before.texts.some((earlierText) => isDeepStrictEqual(earlierText, text)),
+  );
+  return auditAppearance({ ...after, texts }, screenshot);
+}
+
 /** Runs the scenario once, captures each scheme and size, and resolves to the problems found. */
 export async function captureScenario(
   name: string,
@@ -92,9 +113,7 @@ export async function captureScenario(
         await page.emulateMedia({ colorScheme });
         await waitUntilSettled(page);
         const variant = `${colorScheme}-${sizeName}`;
-        const screenshot = await page.screenshot({ path: `${pathPrefix}-${variant}.png` });
-        const measurements = await simulator.store.getState().appPage?.measureScreen();
-        if (measurements) addProblems(await auditAppearance(measurements, screenshot), variant);
+        addProblems(await captureVariant(page, simulator, `${pathPrefix}-${variant}.png`), variant);
       }
     }
     addProblems(await auditLabels(page));

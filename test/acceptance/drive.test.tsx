@@ -152,7 +152,7 @@ describe('Preview', () => {
     const phone = await createBackedUpPhone(2);
     await openMonth(phone);
     await pressButton(/^IMG_0002/);
-    await pressButton('Next item');
+    await pressButton('Next Item');
     await screen.findByText('2 of 2');
     await pressButton('Share');
     expect(JSON.stringify(phone.controls.sharing.getShared())).toContain('IMG_0001.JPG');

@@ -22,7 +22,7 @@ describe('Panic Mode', () => {
     await addSparseAsset(phone, 'IMG_0500.MOV', 500e6);
     await addSparseAsset(phone, 'IMG_0800.MOV', 800e6);
     await openPanicMode(phone);
-    await fireEventAsync(screen.getByLabelText('Space to free'), 'valueChange', 1);
+    await fireEventAsync(screen.getByLabelText('Space to Free'), 'valueChange', 1);
     expect(screen.getAllByText(/\.MOV$/).map((text) => text.props.children)).toEqual([
       'IMG_0800.MOV',
       'IMG_0500.MOV',
@@ -47,7 +47,7 @@ describe('Panic Mode', () => {
     await openPanicMode(phone);
     expect(screen.getByText('Only 100 KB can be freed this way.')).toBeOnTheScreen();
     expect(screen.queryByText('IMG_0002.JPG')).toBeNull();
-    await pressControl('switch', 'Include favorites');
+    await pressControl('switch', 'Include Favorites');
     expect(await screen.findByText('IMG_0002.JPG')).toBeOnTheScreen();
   });
 
@@ -59,6 +59,27 @@ describe('Panic Mode', () => {
     await findHeading('Panic Mode');
     expect(await listMediaFiles(phone)).toEqual([]);
     expect(phone.controls.library.listAssetIds()).toHaveLength(2);
+  });
+
+  it('warns again before it retries a failed item, and deletes only after that', async () => {
+    const phone = await createTestPhone({ photoCount: 2 });
+    phone.controls.sources.setFault('IMG_0002.JPG', 'error');
+    await openPanicMode(phone);
+    await pressButton('Free 200 KB');
+    await pressButton('Copy and Delete');
+    await findHeading('Backup incomplete');
+    phone.controls.sources.setFault('IMG_0002.JPG', null);
+
+    await pressButton('Retry');
+    await findHeading('Delete 1 item from this iPhone?');
+    await pressButton('Cancel');
+    await findHeading('Backup incomplete');
+    expect(phone.controls.library.listAssetIds()).toEqual(['IMG_0002.JPG']);
+
+    await pressButton('Retry');
+    await pressButton('Copy and Delete');
+    await findHeading('Backup complete');
+    expect(phone.controls.library.listAssetIds()).toEqual([]);
   });
 
   it('cannot start without a drive or a computer', async () => {

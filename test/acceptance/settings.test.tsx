@@ -57,16 +57,16 @@ test('a fresh install shows the default of every setting', async () => {
   const listSwitches = (checked: boolean) =>
     screen.getAllByRole('switch', { checked }).map((element) => element.props.accessibilityLabel);
 
-  expect(listSwitches(false)).toEqual(['Delete After Transfer', 'Download originals from iCloud']);
+  expect(listSwitches(false)).toEqual(['Delete After Transfer', 'Download Originals from iCloud']);
   expect(listSwitches(true)).toEqual([
-    'Auto-backup on connect',
-    'Background backup',
+    'Auto-backup on Connect',
+    'Background Backup',
     'Photos',
     'Videos',
     'Contacts',
     'Files',
   ]);
-  expect(screen.getByLabelText('Pause on low battery')).toHaveAccessibilityValue({
+  expect(screen.getByLabelText('Pause on Low Battery')).toHaveAccessibilityValue({
     min: 10,
     max: 50,
     now: 20,
@@ -113,10 +113,10 @@ describe('Delete After Transfer', () => {
   });
 });
 
-test('turning Auto-backup on connect on offers to back up to a new drive', async () => {
+test('turning Auto-backup on Connect on offers to back up to a new drive', async () => {
   await openSettings();
   await screen.findByText(/Connected$/);
-  await pressSwitch('Auto-backup on connect');
+  await pressSwitch('Auto-backup on Connect');
   await pressControl('tab', 'Dashboard');
   expect(await screen.findByText('Back up to this drive?')).toBeOnTheScreen();
 });
@@ -125,7 +125,7 @@ test('a higher battery threshold pauses a transfer that the default would run', 
   const phone = await openSettings();
   await act(async () => phone.controls.battery.setStatus({ levelPct: 35 }));
   for (let stepCount = 0; stepCount < 3; stepCount++) {
-    await fireEventAsync(screen.getByLabelText('Pause on low battery'), 'accessibilityAction', {
+    await fireEventAsync(screen.getByLabelText('Pause on Low Battery'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
   }
@@ -135,9 +135,9 @@ test('a higher battery threshold pauses a transfer that the default would run', 
   expect(await listMediaFiles(phone)).toEqual([]);
 });
 
-test('with Background backup off, leaving the app pauses the transfer', async () => {
+test('with Background Backup off, leaving the app pauses the transfer', async () => {
   const phone = await openSettings();
-  await pressSwitch('Background backup');
+  await pressSwitch('Background Backup');
   await startHeldOffload(phone);
   await act(async () => phone.controls.lifecycle.setState('background'));
   expect(await screen.findByText('Portside is in the background')).toBeOnTheScreen();
@@ -150,16 +150,16 @@ test('an original that is only in iCloud is copied once its download is allowed'
   expect(await listMediaFiles(phone)).toHaveLength(2);
 
   await openTab('Settings');
-  await pressSwitch('Download originals from iCloud');
+  await pressSwitch('Download Originals from iCloud');
   await runBackup();
   expect(await listMediaFiles(phone)).toHaveLength(3);
 });
 
-test('Video quality reaches Capture', async () => {
+test('Video Quality reaches Capture', async () => {
   await openSettings();
   await pressControl('radio', '4K');
   await openTab('Capture');
-  expect(await screen.findByLabelText('Video quality: 4K')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Video Quality: 4K')).toBeOnTheScreen();
 });
 
 describe('Full Backup', () => {
@@ -214,12 +214,12 @@ describe('Drives', () => {
     await startHeldOffload(phone);
     await pressButton('Hide');
     await openTab('Settings');
-    expect(screen.queryByRole('button', { name: /^Connect another drive/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Connect Another Drive/ })).toBeNull();
     await pressButton(/^Samsung T7/);
     expect(await screen.findByRole('button', { name: 'Forget Drive' })).toBeDisabled();
   });
 
-  test('Connect another drive adds the picked drive to the list', async () => {
+  test('Connect Another Drive adds the picked drive to the list', async () => {
     const phone = await openSettings();
     await screen.findByText(/Connected$/);
     const directory = await createTemporaryDirectory();
@@ -227,20 +227,20 @@ describe('Drives', () => {
       phone.controls.drive.configure({ name: 'SanDisk', requiresPick: true });
       phone.controls.drive.plug(directory);
     });
-    await pressButton('Connect another drive');
+    await pressButton('Connect Another Drive');
     await screen.findByRole('button', { name: /^SanDisk.*Connected/ });
     expect(screen.getByRole('button', { name: /^Samsung T7.*Seen/ })).toBeOnTheScreen();
   });
 });
 
-test('Reset app data erases settings and History, and touches neither photos nor drives', async () => {
+test('Reset App Data erases settings and History, and touches neither photos nor drives', async () => {
   const phone = await openSettings();
   await runBackup();
   await openTab('Settings');
   await enableDeletion();
   const expectedPaths = await listFiles(phone.driveDirectory);
 
-  await pressButton('Reset app data');
+  await pressButton('Reset App Data');
   await pressButton('Reset');
   await screen.findByText(/^Plug in a drive/);
   expect(await listFiles(phone.driveDirectory)).toEqual(expectedPaths);

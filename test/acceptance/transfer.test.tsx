@@ -136,8 +136,8 @@ describe('the Transfer sheet', () => {
   it('deletes nothing on Cancel, and then offers to delete what was copied', async () => {
     const phone = await startHeldOffload({ deleteAfterTransfer: true });
     await pressButton('Cancel');
-    await pressButton('Stop Transfer');
-    await findHeading('Backup cancelled');
+    await pressButton('Cancel Transfer');
+    await findHeading('Backup canceled');
     expect(phone.controls.library.listAssetIds()).toHaveLength(20);
 
     phone.holds.release();

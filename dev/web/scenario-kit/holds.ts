@@ -2,8 +2,8 @@ import { EventEmitter, once } from 'node:events';
 import type { MountedVolume, Services } from '@portside/core';
 import type { FakeControls } from '../../fakes';
 
-/** Writing a file to the drive, reading one back, listing, uploading, and importing an asset. */
-export type HeldOperation = 'write' | 'read' | 'list' | 'upload' | 'import';
+/** Writing a file to the drive, Capture's speed probe, reading back, listing, uploading, importing. */
+export type HeldOperation = 'write' | 'probe' | 'read' | 'list' | 'upload' | 'import';
 export type Holds = ReturnType<typeof installHolds>;
 
 /** Wraps members of `services`, so that a scenario can stop a transfer part-way. */
@@ -35,7 +35,9 @@ export function installHolds(services: Services, controls: FakeControls) {
     return {
       ...volume,
       async writeFile(source, path, options) {
-        if (source.kind !== 'text') await waitWhileHeld('write', options.signal);
+        // The probe's `signal` is its timeout, which must not end the hold.
+        if (source.kind === 'filler') await waitWhileHeld('probe');
+        else if (source.kind !== 'text') await waitWhileHeld('write', options.signal);
         return volume.writeFile(source, path, options);
       },
       async hashFile(path, options) {

@@ -3,7 +3,8 @@ import { press, type Scenario, type Step, waitForText, waitForTextGone } from '.
 
 const openCapture = press('Capture', { role: 'tab' });
 const waitUntilReady = [openCapture, press('1Ã—'), waitForTextGone('Measuring')];
-const startRecording = [...waitUntilReady, press('Start Recording'), waitForText('0:02')];
+const waitForTwoSeconds = waitForText(/^0:(0[2-9]|[1-5]\d)$/);
+const startRecording = [...waitUntilReady, press('Start Recording'), waitForTwoSeconds];
 const drive = { reservedBytes: 412e9 };
 
 function createScenario(steps: Step[], scenario: Scenario = {}): Scenario {
@@ -14,7 +15,7 @@ export const noDrive = createScenario([openCapture, waitForText('Connect a drive
   drive: 'none',
 });
 
-export const cameraPrompt = createScenario([openCapture, waitForText('Allow the camera')], {
+export const cameraPrompt = createScenario([openCapture, waitForText('Allow camera access')], {
   phone: { permissions: { camera: 'undetermined' }, prompts: { permission: 'pending' } },
 });
 
@@ -31,7 +32,7 @@ export const cameraUnavailable = createScenario([openCapture, waitForText('isnâ€
 });
 
 export const measuring = createScenario([openCapture, waitForText('Measuring drive speed')], {
-  phone: { drive: { ...drive, bytesPerSecond: 5e6 } },
+  setUp: ({ holds }) => holds.hold('probe'),
 });
 
 export const ready = createScenario(waitUntilReady);

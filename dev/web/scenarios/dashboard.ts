@@ -1,6 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Engine } from '@portside/core';
+import { type Engine, PortsideError } from '@portside/core';
 import {
   backUpLibrary,
   press,
@@ -134,9 +134,29 @@ export const accessLimited: Scenario = {
   steps: [waitForText('Only selected items')],
 };
 
+export const listingFailed: Scenario = {
+  setUp: ({ services }) => {
+    services.photoLibrary.listAssets = () =>
+      Promise.reject(new PortsideError('unknown', 'injected listing failure'));
+  },
+  steps: [waitForText('Your library couldn’t be read')],
+};
+
 export const cloudOnlyItems: Scenario = {
   library: { cloudOnlyCount: 5 },
   steps: [waitForText('only in iCloud')],
+};
+
+export const backedUpExceptCloud: Scenario = {
+  ...cloudOnlyItems,
+  setUp: ({ runEngine }) => runEngine(backUpLibrary),
+  steps: [waitForText('except iCloud')],
+};
+
+export const deletionEnabled: Scenario = {
+  computer: 'paired',
+  settings: { deleteAfterTransfer: true },
+  steps: [waitForText('Online'), scrollToText('Full Backup')],
 };
 
 export const saveFailed: Scenario = {

@@ -6,6 +6,8 @@ import {
   press,
   type Scenario,
   type ScenarioContext,
+  scrollToText,
+  type Step,
   waitForDuration,
   waitForHold,
   waitForText,
@@ -100,7 +102,7 @@ export const grid: Scenario = { ...backedUp, steps: [...OPEN_MONTH, waitForThumb
 
 export const list: Scenario = {
   ...backedUp,
-  steps: [...OPEN_MONTH, press('Show as list'), waitForText('IMG_4042'), waitForThumbnails],
+  steps: [...OPEN_MONTH, press('Show as List'), waitForText('IMG_4042'), waitForThumbnails],
 };
 
 export const selection: Scenario = {
@@ -119,28 +121,67 @@ export const confirmRestore: Scenario = {
   steps: [...OPEN_MONTH, press('Restore Folder'), waitForText('Restore this folder?')],
 };
 
-export const restored: Scenario = {
+const offloaded: Scenario = {
   library: BROWSING_LIBRARY,
   setUp: (context) => backUpIntoOneMonth(context, { deletion: 'always' }),
-  steps: [OPEN_DRIVE_TAB, press('Restore All'), press('Restore'), waitForText('Done')],
 };
+const startRestore = [OPEN_DRIVE_TAB, press('Restore All'), press('Restore')];
+
+export const restoring: Scenario = {
+  ...offloaded,
+  steps: [
+    ({ holds }) => holds.hold('import', 8),
+    ...startRestore,
+    waitForHold(),
+    waitForText('Time left'),
+  ],
+};
+
+export const restored: Scenario = {
+  ...offloaded,
+  steps: [...startRestore, waitForText('Restore complete')],
+};
+
+const startHeldCheck: Step[] = [
+  OPEN_DRIVE_TAB,
+  ({ holds }) => holds.hold('read', 12),
+  press('Check Drive'),
+  waitForHold(),
+];
 
 export const checking: Scenario = {
   ...backedUp,
-  steps: [
-    OPEN_DRIVE_TAB,
-    ({ holds }) => holds.hold('read', 12),
-    press('Check Drive'),
-    waitForHold(),
-    press('Hide'),
-    waitForText(/^Checking \d+ of/),
-  ],
+  steps: [...startHeldCheck, waitForText('Time left')],
+};
+
+export const checkingWithSheetHidden: Scenario = {
+  ...backedUp,
+  steps: [...startHeldCheck, press('Hide'), waitForText(/^Checking \d+ of/)],
+};
+
+export const checked: Scenario = {
+  ...backedUp,
+  steps: [OPEN_DRIVE_TAB, press('Check Drive'), waitForText('Check complete')],
+};
+
+export const checkFoundProblems: Scenario = {
+  ...backedUp,
+  setUp: async (context) => {
+    await fillDrive(context);
+    await damageBackup(context);
+  },
+  steps: [OPEN_DRIVE_TAB, press('Check Drive'), waitForText('Check found problems')],
 };
 
 export const damageFound: Scenario = {
   ...backedUp,
   setUp: (context) => findDamage(context, []),
   steps: [OPEN_DRIVE_TAB, waitForText('3 files need attention')],
+};
+
+export const damageOnDashboard: Scenario = {
+  ...damageFound,
+  steps: [scrollToText('3 files need attention')],
 };
 
 export const damageList: Scenario = {

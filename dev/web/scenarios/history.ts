@@ -105,7 +105,7 @@ export const totalsAndChart: Scenario = {
 
 export const sessionStates: Scenario = {
   setUp: seedMonth,
-  steps: [openScreen, scrollToText('Yesterday'), scrollToText('Cancelled')],
+  steps: [openScreen, scrollToText('Yesterday'), scrollToText('Canceled')],
 };
 
 export const swipeToDelete: Scenario = {
@@ -138,9 +138,8 @@ export const detailFailures: Scenario = {
   library: { isPlain: true },
   setUp: ({ runEngine, controls }) =>
     runEngine(async (engine) => {
-      const [first, second] = await engine.library.listAssets();
-      controls.sources.setFault(first.assetId, 'error');
-      controls.sources.setFault(second.assetId, 'truncate');
+      controls.sources.setFault('IMG_4033.JPG', 'error');
+      controls.sources.setFault('IMG_4034.JPG', 'truncate');
       await backUpLibrary(engine);
     }),
   steps: [...openOffload, waitForText('Couldn’t be copied')],

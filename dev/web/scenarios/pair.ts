@@ -30,7 +30,7 @@ export const noneFound: Scenario = {
 export const networkDenied: Scenario = {
   computer: 'none',
   setUp: ({ controls }) => controls.discovery.setAccess('denied'),
-  steps: [openScreen, waitForText('Local Network is turned off')],
+  steps: [openScreen, waitForText('Local Network access is off')],
 };
 
 export const found: Scenario = { steps: [openScreen, waitForText('On this network')] };

@@ -13,6 +13,21 @@ export const warning: Scenario = {
   steps: [openSheet, press(/^Free \d/), waitForText('iCloud Photos')],
 };
 
+export const retryWarning: Scenario = {
+  library: { isPlain: true, photoCount: 3, videoByteSizes: [] },
+  setUp: ({ controls }) => {
+    for (const assetId of controls.library.listAssetIds())
+      controls.sources.setFault(assetId, 'error');
+  },
+  steps: [
+    openSheet,
+    press(/^Free \d/),
+    press('Copy and Delete'),
+    press('Retry'),
+    waitForText('iCloud Photos'),
+  ],
+};
+
 export const noTarget: Scenario = { ...preview, drive: 'none' };
 
 export const toComputer: Scenario = {
@@ -25,7 +40,7 @@ export const toComputer: Scenario = {
 export const targetNotReachable: Scenario = { steps: [openSheet, waitForText('can be freed')] };
 
 export const favoritesIncluded: Scenario = {
-  steps: [openSheet, press('Include favorites'), scrollToText('Favorite ·')],
+  steps: [openSheet, press('Include Favorites'), scrollToText('Favorite ·')],
 };
 
 export const nothingToRemove: Scenario = {

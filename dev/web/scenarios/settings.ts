@@ -40,7 +40,7 @@ export const confirmDeletion: Scenario = {
 
 export const keepOnPhone: Scenario = {
   settings: { deleteAfterTransfer: true, keepOnPhone: { favorites: true, recentDayCount: 90 } },
-  steps: [openScreen, press('Keep on iPhone'), waitForText('Recent items')],
+  steps: [openScreen, press('Keep on iPhone'), waitForText('Recent Items')],
 };
 
 export const contactsDenied: Scenario = {
@@ -74,5 +74,5 @@ export const driveInUse: Scenario = {
 };
 
 export const confirmReset: Scenario = {
-  steps: [openScreen, press('Reset app data'), waitForText('Reset app data?')],
+  steps: [openScreen, press('Reset App Data'), waitForText('Reset app data?')],
 };

@@ -1,3 +1,4 @@
+import { createFakeLifecycle } from '../../fakes/device-state';
 import {
   backUpLibrary,
   press,
@@ -7,13 +8,12 @@ import {
   type Step,
   waitForHold,
   waitForText,
-  waitForTextGone,
 } from '../scenario-kit';
 
 const offload = press('Offload Now');
 const holdCopy: Scenario['setUp'] = ({ holds }) => holds.hold('write', 8);
 
-function pauseBy(interrupt: Step, text: string): Scenario {
+function interruptCopy(interrupt: Step, text: string): Scenario {
   return { setUp: holdCopy, steps: [offload, waitForHold(), interrupt, waitForText(text)] };
 }
 
@@ -34,8 +34,9 @@ export const nothingFits: Scenario = {
 
 export const copying: Scenario = {
   library: { photoCount: 120 },
-  phone: { drive: { bytesPerSecond: 40e6 } },
-  steps: [offload, waitForText(/^[1-9]\d of 122 items$/), waitForTextGone('Estimating')],
+  phone: { drive: { bytesPerSecond: 60e6 } },
+  setUp: ({ holds }) => holds.hold('write', 90),
+  steps: [offload, waitForHold(), waitForText('Time left')],
 };
 
 export const notificationOffer: Scenario = {
@@ -59,14 +60,14 @@ export const largeFigures: Scenario = {
   steps: [offload, waitForText(/of 100,000 items$/)],
 };
 
-export const pausedByUser = pauseBy(press('Pause'), 'You paused');
+export const pausedByUser = interruptCopy(press('Pause'), 'You paused');
 
-export const pausedDriveRemoved = pauseBy(
+export const pausedDriveRemoved = interruptCopy(
   ({ controls }) => controls.drive.remove(),
   'Drive unplugged',
 );
 
-export const pausedBattery = pauseBy(
+export const pausedBattery = interruptCopy(
   ({ controls }) => controls.battery.setStatus({ levelPct: 15, isCharging: false }),
   'Battery low',
 );
@@ -85,7 +86,42 @@ export const pausedNetwork: Scenario = {
   ],
 };
 
-export const confirmCancel = pauseBy(press('Cancel'), 'Stop this transfer?');
+export const pausedCapture: Scenario = {
+  setUp: ({ holds }) => {
+    holds.hold('write', 8);
+    holds.hold('probe');
+  },
+  steps: [
+    offload,
+    waitForHold(),
+    press('Hide'),
+    press('Capture', { role: 'tab' }),
+    waitForText('Measuring drive speed'),
+    press('Dashboard', { role: 'tab' }),
+    press(/^Paused/),
+    waitForText('when you finish in Capture'),
+  ],
+};
+
+/** Separate from the phone's lifecycle, whose `background` state covers the app with a Home Screen. */
+const appLifecycle = createFakeLifecycle(() => undefined);
+
+export const pausedBackground: Scenario = {
+  ...interruptCopy(() => appLifecycle.controls.setState('background'), 'when you come back'),
+  settings: { backgroundBackup: false },
+  setUp: ({ services, holds }) => {
+    appLifecycle.controls.setState('active');
+    services.lifecycle = appLifecycle.lifecycle;
+    holds.hold('write', 8);
+  },
+};
+
+export const stopped = interruptCopy(({ controls, holds }) => {
+  controls.drive.configure({ isReadOnly: true });
+  holds.release();
+}, 'Backup stopped');
+
+export const confirmCancel = interruptCopy(press('Cancel'), 'Cancel this transfer?');
 
 export const cancelledWithDeletionOffer: Scenario = {
   settings: { deleteAfterTransfer: true },
@@ -94,8 +130,8 @@ export const cancelledWithDeletionOffer: Scenario = {
     offload,
     waitForText(/^[3-9] of 14 items$/),
     press('Cancel'),
-    press('Stop Transfer'),
-    waitForText('Backup cancelled'),
+    press('Cancel Transfer'),
+    waitForText('Backup canceled'),
   ],
 };
 

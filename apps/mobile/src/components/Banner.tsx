@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.lg,
+    columnGap: spacing.xl,
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },

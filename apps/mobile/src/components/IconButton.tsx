@@ -9,8 +9,7 @@ interface IconButtonProps {
   icon: LucideIcon;
   label: string;
   onPress: () => void;
-  /** `overlay` is for a button that lies over a photo or the viewfinder. */
-  variant?: 'raised' | 'tinted' | 'plain' | 'overlay';
+  variant?: 'raised' | 'tinted' | 'plain';
   color?: ContentColor;
   /** Disables the button. VoiceOver reads it. */
   disabledReason?: string;
@@ -21,7 +20,7 @@ export function IconButton({
   label,
   onPress,
   variant = 'raised',
-  color = variant === 'overlay' ? 'onFill' : 'main',
+  color = 'main',
   disabledReason,
 }: IconButtonProps) {
   const styles = useStyles();
@@ -50,6 +49,5 @@ const useStyles = createThemedStyles(({ colors, tones, shadows }) => ({
   },
   raised: { backgroundColor: colors.card, boxShadow: shadows.raised },
   tinted: { backgroundColor: tones.neutral.background },
-  overlay: { backgroundColor: colors.overlay },
   disabled: { opacity: opacities.disabled },
 }));

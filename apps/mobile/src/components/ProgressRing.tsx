@@ -13,7 +13,6 @@ interface ProgressRingProps extends PropsWithChildren {
   /** What VoiceOver reads in place of a percentage. */
   valueText?: string;
   tone?: Tone;
-  size?: number;
 }
 
 /** Shows its children at its centre. */
@@ -22,11 +21,11 @@ export function ProgressRing({
   fraction,
   valueText,
   tone = 'blue',
-  size = sizes.ring,
   children,
 }: ProgressRingProps) {
   const { colors, tones } = useTheme();
   const drawnFraction = useEasedFraction(clampFraction(fraction));
+  const size = sizes.ring;
   const center = size / 2;
   const radius = center - sizes.ringStroke / 2;
   const circumference = 2 * Math.PI * radius;

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,14 +12,15 @@ interface SheetProps extends PropsWithChildren<OverlayHeaderProps> {
   isVisible: boolean;
   /** Called by the close button, a tap on the scrim and VoiceOver's escape gesture. */
   onClose?: () => void;
-  closeLabel?: string;
+  /** Replaces the cross, for a sheet whose work continues after it closes. */
+  closeButton?: { icon: LucideIcon; label: string };
   footer?: ReactNode;
 }
 
 export function Sheet({
   isVisible,
   onClose,
-  closeLabel,
+  closeButton,
   footer,
   children,
   ...headerProps
@@ -30,8 +32,8 @@ export function Sheet({
         <OverlayHeader {...headerProps}>
           {onClose && (
             <IconButton
-              icon={X}
-              label={closeLabel ?? t('actions.close')}
+              icon={closeButton?.icon ?? X}
+              label={closeButton?.label ?? t('actions.close')}
               variant="tinted"
               color="secondary"
               onPress={onClose}

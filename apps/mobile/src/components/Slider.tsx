@@ -1,4 +1,4 @@
-import { sizes, spacing, type Tone } from '@portside/theme';
+import { sizes, spacing } from '@portside/theme';
 import NativeSlider from '@react-native-community/slider';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Text } from './Text';
@@ -10,7 +10,6 @@ interface SliderProps {
   min: number;
   max: number;
   step?: number;
-  tone?: Tone;
   formatValue: (value: number) => string;
   onValueChange: (value: number) => void;
 }
@@ -24,7 +23,6 @@ export function Slider({
   min,
   max,
   step = 1,
-  tone = 'blue',
   formatValue,
   onValueChange,
 }: SliderProps) {
@@ -51,7 +49,7 @@ export function Slider({
         <Text variant="row" style={styles.label}>
           {label}
         </Text>
-        <Text variant="header" color={tone} isTabular>
+        <Text variant="header" color="blue" isTabular>
           {formatValue(value)}
         </Text>
       </View>
@@ -63,9 +61,9 @@ export function Slider({
           step={step}
           onValueChange={onValueChange}
           tapToSeek
-          minimumTrackTintColor={tones[tone].graphic}
+          minimumTrackTintColor={tones.blue.graphic}
           maximumTrackTintColor={colors.track}
-          thumbTintColor={tones[tone].graphic}
+          thumbTintColor={tones.blue.graphic}
           style={styles.slider}
         />
       </View>

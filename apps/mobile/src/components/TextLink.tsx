@@ -9,6 +9,7 @@ export interface TextLinkProps {
   label: string;
   onPress: () => void;
   tone?: Tone;
+  /** A `link` leads to another screen, and shows a chevron. */
   role?: 'button' | 'link';
   isCentered?: boolean;
 }
@@ -31,7 +32,7 @@ export function TextLink({
       <Text variant="label" color={tone} style={styles.label}>
         {label}
       </Text>
-      <Icon icon={ChevronRight} size="small" color={tone} />
+      {role === 'link' && <Icon icon={ChevronRight} size="small" color={tone} />}
     </Touchable>
   );
 }

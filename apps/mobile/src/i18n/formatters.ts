@@ -20,6 +20,11 @@ export function formatBytes(byteCount: number): string {
   return text;
 }
 
+/** "12 GB free of 128 GB". */
+export function formatFreeSpace(freeBytes: number, totalBytes: number): string {
+  return i18n.t('freeOfTotal', { free: formatBytes(freeBytes), total: formatBytes(totalBytes) });
+}
+
 export function formatSpeed(bytesPerSecond: number): string {
   return i18n.t('units.speed', { size: formatBytes(bytesPerSecond) });
 }
@@ -30,6 +35,11 @@ export function formatCount(count: number): string {
 
 export function formatItemCount(count: number): string {
   return i18n.t('itemCount', { count });
+}
+
+/** "Today · 3.4 MB". */
+export function joinDetails(...details: string[]): string {
+  return details.join(i18n.t('detailSeparator'));
 }
 
 /** Rounds down, so that "100%" means finished. The epsilon absorbs binary rounding, as in 0.29. */

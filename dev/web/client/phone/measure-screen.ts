@@ -18,8 +18,17 @@ const CONTROL_SELECTOR = `button, a[href], textarea, input:not([role="switch"]),
   [role="button"], [role="tab"], [role="link"], [role="radio"], [role="checkbox"]`;
 const EXEMPT_SELECTOR = ':disabled, [aria-disabled="true"], [inert], [data-system-ui]';
 
+/** True when a scrolling ancestor of `element` cuts it off at the vertical coordinate `y`. */
+function isClipped({ parentElement }: Element, y: number): boolean {
+  if (!parentElement) return false;
+  const { top, bottom } = parentElement.getBoundingClientRect();
+  const isScrollable = getComputedStyle(parentElement).overflowY === 'auto';
+  return (isScrollable && (y < top || y > bottom)) || isClipped(parentElement, y);
+}
+
 /** False when the point is outside the viewport, clipped, or under another element. */
 function isOnTop(element: Element, x: number, y: number): boolean {
+  if (isClipped(element, y)) return false;
   const topElement = document.elementFromPoint(x, y);
   return topElement !== null && (element.contains(topElement) || topElement.contains(element));
 }

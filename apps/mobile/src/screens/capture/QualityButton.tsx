@@ -8,7 +8,7 @@ import { useSettings } from '../../stores/use-settings';
 import { cameraSizes } from './metrics';
 import { Upright } from './Upright';
 
-/** Shows the Video quality setting, and switches it. */
+/** Shows the Video Quality setting, and switches it. */
 export function QualityButton() {
   const { t } = useTranslation('capture');
   const styles = useStyles();

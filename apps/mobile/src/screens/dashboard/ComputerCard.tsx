@@ -16,6 +16,7 @@ import { useEngine, useServices } from '../../stores/contexts';
 import { useAction } from '../../stores/use-action';
 import { useSettings } from '../../stores/use-settings';
 import { useOnlineComputer } from '../../stores/use-targets';
+import { DeletionNote } from './DeletionNote';
 import { ErrorBanner } from './ErrorBanner';
 import { useComputerBackup } from './use-backup-action';
 
@@ -94,6 +95,7 @@ function PairedComputer({ computer, now }: { computer: Computer; now: number }) 
         />
       </CardHeader>
       {!isOnline && errorCode && <ErrorBanner errorCode={errorCode} />}
+      {isOnline && <DeletionNote />}
       <Button
         label={t('computer.send')}
         icon={Wifi}

@@ -1,7 +1,7 @@
 import { getErrorCode, type Drive, type ErrorCode } from '@portside/core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Usb from 'lucide-react-native/icons/usb';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,10 +10,11 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { IconNote } from '../../components/IconNote';
-import { formatBytes, formatDay } from '../../i18n/formatters';
+import { formatDay, formatFreeSpace } from '../../i18n/formatters';
 import { useEngine } from '../../stores/contexts';
 import { useAction } from '../../stores/use-action';
 import { useAttachedDrive } from '../../stores/use-targets';
+import { DamageNotice } from '../drive/DamageNotice';
 import { ErrorBanner } from './ErrorBanner';
 import { NewDrivePrompt } from './NewDrivePrompt';
 import { CapacityBar } from './PhoneStorage';
@@ -66,7 +67,7 @@ function NoDrive() {
 }
 
 function ConnectedDrive({ drive }: { drive: Drive & { isReadOnly: boolean } }) {
-  const { t } = useTranslation('dashboard');
+  const { t } = useTranslation(['dashboard', 'common']);
   const { freeBytes, totalBytes, lastCheckedAt } = drive;
   return (
     <>
@@ -74,18 +75,13 @@ function ConnectedDrive({ drive }: { drive: Drive & { isReadOnly: boolean } }) {
         icon={HardDrive}
         tone="blue"
         title={drive.name}
-        detail={t('storage.freeOfTotal', {
-          free: formatBytes(freeBytes),
-          total: formatBytes(totalBytes),
-        })}
+        detail={formatFreeSpace(freeBytes, totalBytes)}
       />
       <CapacityBar label={t('storage.drive')} freeBytes={freeBytes} totalBytes={totalBytes} />
       {lastCheckedAt !== null && (
-        <IconNote
-          icon={ShieldCheck}
-          text={t('drive.lastChecked', { day: formatDay(lastCheckedAt) })}
-        />
+        <IconNote icon={Clock} text={t('common:lastChecked', { day: formatDay(lastCheckedAt) })} />
       )}
+      <DamageNotice driveId={drive.id} />
       {drive.isReadOnly && <ErrorBanner errorCode="readOnly" />}
       {!drive.isKnown && <NewDrivePrompt key={drive.id} />}
     </>

@@ -29,13 +29,18 @@ function describeSize({ notBackedUpBytes, unmeasuredCount }: OverviewFigures): s
   return i18n.t('dashboard:library.measuringFrom', { size });
 }
 
+/** Limited access and iCloud both leave assets out, so "all" would be a false promise. */
+function getBackedUpTitleKey({ cloudOnlyCount }: OverviewFigures, isLimited: boolean) {
+  if (isLimited) return 'limitedTitle';
+  return cloudOnlyCount > 0 ? 'exceptCloudTitle' : 'title';
+}
+
 function describeFigures(figures: OverviewFigures | null, isLimited: boolean): StatusText {
   if (!figures) return describeState('scanning');
   if (figures.assetCount === 0) return describeState(isLimited ? 'noSelection' : 'empty');
   if (figures.notBackedUpCount === 0) {
-    // Limited access hides assets, so "all" would be a false promise.
     return {
-      title: i18n.t(`dashboard:library.backedUp.${isLimited ? 'limitedTitle' : 'title'}`),
+      title: i18n.t(`dashboard:library.backedUp.${getBackedUpTitleKey(figures, isLimited)}`),
       detail: i18n.t('dashboard:library.backedUp.detail', { count: figures.assetCount }),
     };
   }

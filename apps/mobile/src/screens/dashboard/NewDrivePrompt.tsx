@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
 import { Text } from '../../components/Text';
 import { useSettings } from '../../stores/use-settings';
+import { DeletionNote } from './DeletionNote';
 import { useDriveBackup } from './use-backup-action';
 
 /** Asks before the first automatic backup to a drive. Not Now lasts until its next connection. */
@@ -23,6 +24,7 @@ export function NewDrivePrompt() {
           {t('drive.prompt.message')}
         </Text>
       </View>
+      <DeletionNote />
       <Columns>
         <Button
           label={t('common:actions.notNow')}

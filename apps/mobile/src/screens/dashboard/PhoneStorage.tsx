@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { StorageBar } from '../../components/StorageBar';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../components/theme';
-import { formatBytes } from '../../i18n/formatters';
+import { formatFreeSpace } from '../../i18n/formatters';
 
 /** Below this fraction of free space, the bar turns red. */
 const LOW_SPACE_FRACTION = 0.05;
@@ -23,10 +23,7 @@ export function PhoneStorage({ figures }: { figures: OverviewFigures }) {
       <View style={styles.labels}>
         <Text variant="label">{t('storage.phone')}</Text>
         <Text variant="detail" color={isLow ? 'red' : 'secondary'} isTabular>
-          {t('storage.freeOfTotal', {
-            free: formatBytes(freeBytes),
-            total: formatBytes(totalBytes),
-          })}
+          {formatFreeSpace(freeBytes, totalBytes)}
         </Text>
       </View>
       <CapacityBar label={t('storage.phone')} freeBytes={freeBytes} totalBytes={totalBytes} />

@@ -19,7 +19,7 @@ const SCOPE_NAMES = ['photos', 'videos', 'contacts', 'files'] as const;
 
 export function ToolCards() {
   const { t } = useTranslation('dashboard');
-  const { fullBackupScope } = useSettings();
+  const { fullBackupScope, deleteAfterTransfer } = useSettings();
   const fullBackup = useDriveBackup('full');
   const busyReason = useBusyReason();
   const accessReason = useAccessReason();
@@ -27,6 +27,9 @@ export function ToolCards() {
   const scopeLabels = SCOPE_NAMES.filter((name) => fullBackupScope[name]).map((name) =>
     t(`fullBackup.scope.${name}`),
   );
+  const scope = scopeLabels.join(', ');
+  const deletesOriginals =
+    deleteAfterTransfer && (fullBackupScope.photos || fullBackupScope.videos);
   return (
     <>
       <Columns>
@@ -42,7 +45,7 @@ export function ToolCards() {
           icon={ArchiveIcon}
           tone="green"
           title={t('fullBackup.title')}
-          detail={scopeLabels.join(', ')}
+          detail={deletesOriginals ? t('fullBackup.deletes', { scope }) : scope}
           {...fullBackup}
         />
       </Columns>

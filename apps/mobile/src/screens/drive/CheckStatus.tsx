@@ -11,7 +11,7 @@ import { useIsLargeText } from '../../components/theme';
 import { formatDay } from '../../i18n/formatters';
 import { useEngine } from '../../stores/contexts';
 import { useAction } from '../../stores/use-action';
-import { useBusyReason } from './use-busy-reason';
+import { useBusyReason } from '../../stores/use-targets';
 
 interface CheckStatusProps {
   driveId: string;
@@ -60,7 +60,7 @@ export function CheckStatus({ driveId, lastCheckedAt }: CheckStatusProps) {
         <Text variant="detail" color="secondary">
           {lastCheckedAt === null
             ? t('check.never')
-            : t('check.last', { day: formatDay(lastCheckedAt) })}
+            : t('common:lastChecked', { day: formatDay(lastCheckedAt) })}
         </Text>
       </View>
       <Button

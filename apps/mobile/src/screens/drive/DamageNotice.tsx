@@ -16,10 +16,11 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { joinDetails } from '../../i18n/formatters';
 import { useEngine } from '../../stores/contexts';
 import { useAction } from '../../stores/use-action';
 import { useDriveQuery } from '../../stores/use-drive-query';
-import { useBusyReason } from './use-busy-reason';
+import { useBusyReason } from '../../stores/use-targets';
 
 /** A sheet is not virtualised. History lists every file of a check. */
 const MAX_LISTED_FILE_COUNT = 50;
@@ -32,7 +33,10 @@ function DamagedFileRow({ file: { path, state, assetIds } }: { file: DamagedFile
       icon={state === 'missing' ? FileQuestionMark : FileX}
       tone={isRepairable ? 'amber' : 'red'}
       title={getFilename(path)}
-      subtitle={`${t(`damage.${state}`)} · ${t(isRepairable ? 'damage.onPhone' : 'damage.notOnPhone')}`}
+      subtitle={joinDetails(
+        t(`damage.${state}`),
+        t(isRepairable ? 'damage.onPhone' : 'damage.notOnPhone'),
+      )}
       isSingleLine
       isFlush
     />

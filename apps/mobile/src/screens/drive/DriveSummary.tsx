@@ -10,7 +10,7 @@ import { RowContent } from '../../components/RowContent';
 import { Separator } from '../../components/Separator';
 import { StorageBar } from '../../components/StorageBar';
 import { useTheme } from '../../components/theme';
-import { formatBytes } from '../../i18n/formatters';
+import { formatFreeSpace } from '../../i18n/formatters';
 import { useEngine } from '../../stores/contexts';
 import { useDriveQuery } from '../../stores/use-drive-query';
 import { CheckStatus } from './CheckStatus';
@@ -46,10 +46,7 @@ export function DriveSummary({ connection }: { connection: DriveConnection }) {
           <RowContent
             icon={HardDrive}
             title={info.name}
-            subtitle={t('storage.freeOfTotal', {
-              free: formatBytes(freeBytes),
-              total: formatBytes(info.totalBytes),
-            })}
+            subtitle={formatFreeSpace(freeBytes, info.totalBytes)}
             pill={info.isReadOnly ? { label: t('storage.readOnly'), tone: 'amber' } : undefined}
           />
         </View>

@@ -1,5 +1,6 @@
 import { getFilename, sumByteSizes, type DriveItem } from '@portside/core';
 import { Thumbnail } from '../../components/Thumbnail';
+import { joinDetails } from '../../i18n/formatters';
 import { formatBytes, formatDate } from '../../i18n/formatters';
 import type { EntryProps } from './entry-props';
 import { EntryRow } from './EntryRow';
@@ -11,7 +12,7 @@ export function ItemRow({ item, ...entryProps }: EntryProps & { item: DriveItem 
   return (
     <EntryRow
       title={getFilename(item.path)}
-      subtitle={[...details, ...badgeLabels].join(' · ')}
+      subtitle={joinDetails(...details, ...badgeLabels)}
       leading={<Thumbnail {...thumbnailProps} />}
       {...entryProps}
     />

@@ -1,6 +1,6 @@
 import { restoreFromDrive, type RestoreRequest } from '@portside/core';
-import Download from 'lucide-react-native/icons/download';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import ImageDown from 'lucide-react-native/icons/image-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -10,7 +10,7 @@ import { Columns } from '../../components/Columns';
 import { Dialog } from '../../components/Dialog';
 import { useEngine } from '../../stores/contexts';
 import { useAction } from '../../stores/use-action';
-import { useBusyReason } from './use-busy-reason';
+import { useBusyReason } from '../../stores/use-targets';
 import type { Selection } from './use-selection';
 
 type RestoreScope = Omit<RestoreRequest, 'driveId'>;
@@ -52,7 +52,7 @@ export function RestoreBar({ driveId, directory, name, contents, selection }: Re
         />
         <Button
           label={t('restore.action')}
-          icon={Download}
+          icon={ImageDown}
           disabledReason={paths.size === 0 ? t('selection.empty') : busyReason}
           isReasonHidden={paths.size === 0}
           onPress={() =>
@@ -71,13 +71,13 @@ export function RestoreBar({ driveId, directory, name, contents, selection }: Re
     <>
       <Button
         label={t(isRoot ? 'restore.all' : 'restore.folder')}
-        icon={Download}
+        icon={ImageDown}
         disabledReason={busyReason}
         onPress={() => setIsConfirming(true)}
       />
       <Dialog
         isVisible={isConfirming}
-        icon={Download}
+        icon={ImageDown}
         title={t(isRoot ? 'restore.confirmAll' : 'restore.confirmFolder')}
         message={t('restore.message', { name })}
         action={{

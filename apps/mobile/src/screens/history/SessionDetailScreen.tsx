@@ -3,7 +3,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -12,7 +11,7 @@ import { formatDateTime } from '../../i18n/formatters';
 import type { RouteProps } from '../../navigation/routes';
 import { useEngine } from '../../stores/contexts';
 import { useAction } from '../../stores/use-action';
-import { useRetrySession } from '../../stores/use-retry-session';
+import { canRetrySession, RetryButton } from '../transfer/RetryButton';
 import { describeSession } from './describe-session';
 import { SessionItemList } from './SessionItemList';
 
@@ -39,7 +38,6 @@ export function SessionDetailScreen({ route, navigation }: RouteProps<'SessionDe
 function SessionDetail({ session, onBack }: { session: TransferSession; onBack: () => void }) {
   const { t } = useTranslation(['history', 'common']);
   const { history } = useEngine();
-  const retry = useRetrySession(session);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const deletion = useAction(() => {
     setIsConfirmingDeletion(false);
@@ -61,7 +59,7 @@ function SessionDetail({ session, onBack }: { session: TransferSession; onBack: 
           disabledReason={isSessionUnfinished(session) ? t('delete.unfinished') : undefined}
         />
       }
-      footer={retry && <Button {...retry} />}
+      footer={canRetrySession(session) && <RetryButton session={session} />}
     >
       <SessionItemList session={session} />
       <Dialog

@@ -11,7 +11,7 @@ import { rowStyles } from '../../components/RowContent';
 import { Text } from '../../components/Text';
 import { useIsLargeText } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
-import { formatTime } from '../../i18n/formatters';
+import { formatTime, joinDetails } from '../../i18n/formatters';
 import { useEngine } from '../../stores/contexts';
 import { useAction } from '../../stores/use-action';
 import { describeSession } from './describe-session';
@@ -51,7 +51,7 @@ export function SessionRow({ session }: { session: TransferSession }) {
             </Text>
           )}
           <Text variant="caption" color="muted" numberOfLines={1}>
-            {t('pair', { first: time, second: session.targetName })}
+            {joinDetails(time, session.targetName)}
           </Text>
         </View>
         <Icon icon={ChevronRight} color="muted" />

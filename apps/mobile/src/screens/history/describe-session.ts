@@ -2,7 +2,7 @@ import type { TransferSession } from '@portside/core';
 import type { Tone } from '@portside/theme';
 import type { LucideIcon } from 'lucide-react-native';
 import { i18n } from '../../i18n';
-import { formatBytes } from '../../i18n/formatters';
+import { formatBytes, joinDetails } from '../../i18n/formatters';
 import { getSessionCategory, getSessionOutcome } from '../../stores/session-messages';
 import { ICON_BY_KIND } from '../transfer/progress-presentation';
 
@@ -36,7 +36,7 @@ function describeCounts(session: TransferSession): string | null {
   const { itemsDone, itemsFailed, itemsDeleted, bytesCopied, bytesFreed } = session;
   const category = getSessionCategory(session.kind);
   const done = i18n.t(`history:counts.${category}`, { count: itemsDone });
-  const joinWithDone = (second: string) => i18n.t('history:pair', { first: done, second });
+  const joinWithDone = (second: string) => joinDetails(done, second);
   if (itemsFailed > 0) return joinWithDone(i18n.t('history:counts.failed', { count: itemsFailed }));
   if (itemsDeleted > 0)
     return joinWithDone(i18n.t('history:counts.freed', { size: formatBytes(bytesFreed) }));

@@ -1,16 +1,13 @@
 import { sumByteSizes, type MediaItem } from '@portside/core';
-import Cloud from 'lucide-react-native/icons/cloud';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
 import { Text } from '../../components/Text';
 import { formatBytes } from '../../i18n/formatters';
 import { useEngine } from '../../stores/contexts';
 import { useAction } from '../../stores/use-action';
 import { useBusyReason } from '../../stores/use-targets';
+import { PanicWarning } from './PanicWarning';
 
 export interface PanicTarget {
   id: string;
@@ -30,7 +27,7 @@ interface PanicActionProps {
   onStart: () => void;
 }
 
-/** Panic Mode's button, and its one warning. */
+/** Panic Mode's button, which opens its warning. */
 export function PanicAction({ target, items, onStart }: PanicActionProps) {
   const { t } = useTranslation('panic');
   const { backups } = useEngine();
@@ -70,22 +67,13 @@ export function PanicAction({ target, items, onStart }: PanicActionProps) {
         </Text>
       )}
       {plan && (
-        <Dialog
-          isVisible
-          icon={Trash}
-          tone="red"
-          title={t('warning.title', { count: plan.assetIds.length })}
-          message={t('warning.message', { name: plan.target.name })}
-          action={{
-            label: t('warning.action'),
-            variant: 'destructive',
-            disabledReason: busyReason,
-            onPress: () => start.run(plan),
-          }}
+        <PanicWarning
+          itemCount={plan.assetIds.length}
+          targetName={plan.target.name}
+          disabledReason={busyReason}
+          onConfirm={() => start.run(plan)}
           onClose={() => setPlan(null)}
-        >
-          <Banner icon={Cloud} message={t('warning.cloud')} />
-        </Dialog>
+        />
       )}
     </>
   );

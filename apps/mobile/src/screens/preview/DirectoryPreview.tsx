@@ -9,7 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Spinner } from '../../components/Spinner';
 import { describeError, describeErrorCode } from '../../i18n/error-messages';
-import { formatBytes, formatDateTime } from '../../i18n/formatters';
+import { formatBytes, formatDateTime, joinDetails } from '../../i18n/formatters';
 import { useServices } from '../../stores/contexts';
 import { useAction } from '../../stores/use-action';
 import { useDirectoryListing } from '../../stores/use-drive-query';
@@ -75,7 +75,7 @@ export function DirectoryPreview({
     <Screen
       isScrollable={false}
       title={getFilename(item.path)}
-      subtitle={`${formatDateTime(item.createdAt)} · ${formatBytes(sumByteSizes(item.files))}`}
+      subtitle={joinDetails(formatDateTime(item.createdAt), formatBytes(sumByteSizes(item.files)))}
       onBack={onClose}
       footer={
         <View style={styles.toolbar}>

@@ -28,7 +28,7 @@ export function SavedDriveRow({ drive, isConnected, busyReason }: SavedDriveRowP
     <>
       <Row
         icon={HardDrive}
-        tone={isConnected ? 'green' : 'neutral'}
+        tone={isConnected ? 'blue' : 'neutral'}
         title={drive.name}
         subtitle={t(isConnected ? 'drives.connected' : 'drives.lastSeen', {
           size: formatBytes(drive.totalBytes),

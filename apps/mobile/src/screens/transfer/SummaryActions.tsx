@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
 import { useEngine } from '../../stores/contexts';
-import { useRetrySession } from '../../stores/use-retry-session';
+import { canRetrySession, RetryButton } from './RetryButton';
 
 export function SummaryActions({ session }: { session: TransferSession }) {
   const { t } = useTranslation();
   const { sessions } = useEngine();
-  const retry = useRetrySession(session);
   return (
     <Columns>
-      {retry && <Button {...retry} variant="secondary" />}
+      {canRetrySession(session) && <RetryButton session={session} variant="secondary" />}
       <Button label={t('actions.done')} onPress={() => sessions.dismissSummary()} />
     </Columns>
   );

@@ -1,4 +1,5 @@
 import type { SessionProgress } from '@portside/core';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Sheet } from '../../components/Sheet';
@@ -44,7 +45,10 @@ export function TransferSheet() {
   const { body, footer } = getSheetParts(progress);
   const closeProps =
     endedAt === null
-      ? { closeLabel: t('actions.hide'), onClose: () => setTransferSheetVisible(id, false) }
+      ? {
+          closeButton: { icon: ChevronDown, label: t('actions.hide') },
+          onClose: () => setTransferSheetVisible(id, false),
+        }
       : { onClose: () => sessions.dismissSummary() };
   return (
     <Sheet
