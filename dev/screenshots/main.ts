@@ -14,7 +14,7 @@ import { getChromiumOptions } from './chromium';
 const COLOR_SCHEMES: ColorScheme[] = ['light', 'dark'];
 
 interface Options {
-  filter: string;
+  filter?: string[];
   scheme?: ColorScheme;
   size?: PhoneSizeName;
   textScale: number;
@@ -27,10 +27,16 @@ function parseTextScale(value: string): number {
   throw new InvalidArgumentError('Expected a number from 0.5 to 4.');
 }
 
+async function findScenarios(filter: string) {
+  const scenarios = await loadScenarios(filter);
+  if (scenarios.size === 0) throw new Error(`no scenario name contains "${filter}"`);
+  return [...scenarios];
+}
+
 /** Resolves to the number of scenarios with a problem. */
 async function captureScenarios(options: Options, temporaryDirectory: string): Promise<number> {
-  const scenarios = await loadScenarios(options.filter);
-  if (scenarios.size === 0) throw new Error(`no scenario name contains "${options.filter}"`);
+  const matches = await Promise.all((options.filter ?? ['']).map(findScenarios));
+  const scenarios = new Map(matches.flat());
 
   const clientDirectory = path.join(temporaryDirectory, 'client');
   await buildClient(clientDirectory, options.textScale);
@@ -75,7 +81,7 @@ const options = new Command('npm run screenshots --')
   .description(
     'Captures the scenarios in dev/web/scenarios, and checks labels, contrast and touch targets.',
   )
-  .option('--filter <text>', 'only scenarios whose name contains this', '')
+  .option('--filter <text...>', 'only scenarios whose name contains one of these')
   .addOption(new Option('--scheme <scheme>', 'only this appearance').choices(COLOR_SCHEMES))
   .addOption(new Option('--size <size>', 'only this phone size').choices(PHONE_SIZE_NAMES))
   .option('--text-scale <factor>', 'system text size; 2 is 200%', parseTextScale, 1)

@@ -141,7 +141,7 @@ describe('with a companion on loopback', () => {
 
     await openPairScreen(phone, []);
 
-    expect(await screen.findByText(/Turn on Local Network in Settings/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Turn on Local Network in iPhone Settings/)).toBeOnTheScreen();
   });
 
   test('unpairing removes the phone from the computer', async () => {

@@ -96,7 +96,7 @@ export const emptyLibrary: Scenario = {
 export const newDrive: Scenario = {
   drive: 'new',
   settings: { autoBackupOnConnect: true },
-  steps: [waitUntilMeasured, scrollToText('Back up to this drive?')],
+  steps: [waitUntilMeasured, waitForText('Back up to this drive?')],
 };
 
 export const notExternalDrive: Scenario = {

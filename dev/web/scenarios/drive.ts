@@ -54,7 +54,7 @@ export const noDrive: Scenario = {
 export const newerFormat: Scenario = {
   setUp: (context) =>
     writeDriveFile(context, '.portside/drive.json', '{"formatVersion":99,"driveId":"future"}'),
-  steps: [OPEN_DRIVE_TAB, waitForText('This drive can’t be opened')],
+  steps: [OPEN_DRIVE_TAB, waitForText('This drive can’t be used')],
 };
 
 export const empty: Scenario = { steps: [OPEN_DRIVE_TAB, waitForText('Nothing on this drive')] };

@@ -105,7 +105,7 @@ export const totalsAndChart: Scenario = {
 
 export const sessionStates: Scenario = {
   setUp: seedMonth,
-  steps: [openScreen, scrollToText('Yesterday'), scrollToText('Canceled')],
+  steps: [openScreen, scrollToText('Panic Mode'), scrollToText('Canceled')],
 };
 
 export const swipeToDelete: Scenario = {
@@ -149,7 +149,7 @@ export const detailInterrupted: Scenario = {
   setUp: seedMonth,
   steps: [
     openScreen,
-    scrollToText('Yesterday'),
+    scrollToText('Panic Mode'),
     press('Interrupted'),
     waitForText('was interrupted'),
   ],

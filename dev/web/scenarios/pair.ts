@@ -5,6 +5,7 @@ import {
   SCENARIO_PIN,
   type Step,
   typeText,
+  waitForHold,
   waitForText,
 } from '../scenario-kit';
 
@@ -74,6 +75,18 @@ export const success: Scenario = {
 export const paired: Scenario = {
   computer: 'paired',
   steps: [openScreen, waitForText('Your computer')],
+};
+
+export const sending: Scenario = {
+  computer: 'paired',
+  setUp: ({ holds }) => holds.hold('upload', 2),
+  steps: [
+    press('Send to Mac'),
+    waitForHold(),
+    press('Hide'),
+    openScreen,
+    waitForText('To pair another computer'),
+  ],
 };
 
 export const unpair: Scenario = {

@@ -5,7 +5,7 @@ import { formatBytes } from '../i18n/formatters';
 import { useTransitionValue } from './motion';
 import { clampFraction } from './progress';
 import { Text } from './Text';
-import { createThemedStyles } from './theme';
+import { createThemedStyles, useIsLargeText } from './theme';
 
 export interface StorageSegment {
   label: string;
@@ -24,6 +24,7 @@ interface StorageBarProps {
 export function StorageBar({ label, segments, isLegendHidden }: StorageBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const legendItemWidth = useIsLargeText() ? '100%' : '46%';
   const totalBytes = segments.reduce((total, segment) => total + segment.byteCount, 0);
   const descriptions = segments.map((segment) =>
     t('labeledValue', { label: segment.label, value: formatBytes(segment.byteCount) }),
@@ -40,7 +41,7 @@ export function StorageBar({ label, segments, isLegendHidden }: StorageBarProps)
       {!isLegendHidden && (
         <View style={styles.legend}>
           {segments.map(({ label, byteCount, color }) => (
-            <View key={label} style={styles.legendItem}>
+            <View key={label} style={[styles.legendItem, { width: legendItemWidth }]}>
               <View style={[styles.dot, { backgroundColor: color }]} />
               <Text variant="caption" color="secondary" style={styles.legendLabel}>
                 {label}
@@ -75,8 +76,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   // A few photos on a terabyte drive still show as a sliver.
   segment: { minWidth: spacing.xs, flexShrink: 1 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.sm },
-  legendItem: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  legendLabel: { flexShrink: 1 },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.sm,
+  },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  legendLabel: { flex: 1 },
   dot: { width: sizes.legendDot, height: sizes.legendDot, borderRadius: radii.pill },
 }));

@@ -3,12 +3,10 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { EmptyState } from '../../components/EmptyState';
-import { DriveIllustration } from '../../components/illustrations/DriveIllustration';
 import { Screen } from '../../components/Screen';
-import { describeErrorCode } from '../../i18n/error-messages';
-import { HelpLink } from '../../navigation/HelpLink';
 import { useEngine, useServices } from '../../stores/contexts';
 import { useAction } from '../../stores/use-action';
+import { ConnectDrivePrompt } from '../drive/ConnectDrivePrompt';
 import { CameraView } from './CameraView';
 import { OutcomeNotice } from './OutcomeNotice';
 import { useCaptureSession } from './use-capture-session';
@@ -17,12 +15,11 @@ export function CaptureScreen() {
   const { t } = useTranslation(['capture', 'common']);
   const { drives } = useEngine();
   const { permissions } = useServices();
-  const { connection, errorCode } = useStore(drives.store);
+  const connection = useStore(drives.store, (state) => state.connection);
   const drive = useStore(drives.savedDrives, (saved) => connection && saved[connection.driveId]);
   const { camera, microphone } = useCaptureSession();
   const openSettings = useAction(() => permissions.openSettings());
   const requestCamera = useAction(camera.request);
-  const pickDrive = useAction(() => drives.pick());
 
   if (camera.status === null) return null;
 
@@ -44,14 +41,7 @@ export function CaptureScreen() {
     return (
       <Screen>
         <OutcomeNotice hasDrive={false} />
-        <EmptyState
-          illustration={<DriveIllustration isConnected={false} />}
-          title={t('noDrive.title')}
-          message={errorCode ? describeErrorCode(errorCode) : t('noDrive.message')}
-          action={{ label: t('noDrive.action'), onPress: pickDrive.run }}
-        >
-          <HelpLink topicId="connectDrive" label={t('noDrive.help')} isCentered />
-        </EmptyState>
+        <ConnectDrivePrompt title={t('noDrive.title')} message={t('noDrive.message')} />
       </Screen>
     );
   }

@@ -4,10 +4,12 @@ import { useStore } from 'zustand';
 import { Screen } from '../../components/Screen';
 import { formatTimeAgo } from '../../i18n/formatters';
 import { useEngine } from '../../stores/contexts';
+import { useAttachedDrive } from '../../stores/use-targets';
 import { PendingDeletionOffer } from '../transfer/PendingDeletionOffer';
 import { ComputerCard } from './ComputerCard';
 import { DriveCard } from './DriveCard';
 import { BlockingNotice, LibraryNotices } from './LibraryNotices';
+import { NewDrivePrompt } from './NewDrivePrompt';
 import { OverviewCard } from './OverviewCard';
 import { SessionCard } from './SessionCard';
 import { ToolCards } from './ToolCards';
@@ -16,6 +18,7 @@ import { useCurrentTime } from './use-current-time';
 export function DashboardScreen() {
   const { t } = useTranslation('dashboard');
   const { overview, backups } = useEngine();
+  const drive = useAttachedDrive();
   const now = useCurrentTime();
   const status = useStore(backups.status);
   const lastBackupAt = useStore(
@@ -32,6 +35,7 @@ export function DashboardScreen() {
       <SessionCard />
       <PendingDeletionOffer />
       <BlockingNotice />
+      {drive && !drive.isKnown && <NewDrivePrompt key={drive.id} driveName={drive.name} />}
       <OverviewCard now={now} />
       <LibraryNotices />
       <DriveCard />

@@ -16,7 +16,6 @@ import { useAction } from '../../stores/use-action';
 import { useAttachedDrive } from '../../stores/use-targets';
 import { DamageNotice } from '../drive/DamageNotice';
 import { ErrorBanner } from './ErrorBanner';
-import { NewDrivePrompt } from './NewDrivePrompt';
 import { CapacityBar } from './PhoneStorage';
 
 export function DriveCard() {
@@ -25,7 +24,7 @@ export function DriveCard() {
 }
 
 function NoDrive() {
-  const { t } = useTranslation('dashboard');
+  const { t } = useTranslation(['dashboard', 'common']);
   const { drives } = useEngine();
   const connectionErrorCode = useStore(drives.store, (state) => state.errorCode);
   const [pickerErrorCode, setPickerErrorCode] = useState<ErrorCode | null>(null);
@@ -56,7 +55,7 @@ function NoDrive() {
       )}
       {errorCode && <ErrorBanner errorCode={errorCode} />}
       <Button
-        label={t(connectionErrorCode ? 'drive.chooseAnother' : 'drive.connect')}
+        label={t(`common:actions.${connectionErrorCode ? 'chooseAnotherDrive' : 'connectDrive'}`)}
         variant="secondary"
         isCompact
         isLoading={pickDrive.isPending}
@@ -83,7 +82,6 @@ function ConnectedDrive({ drive }: { drive: Drive & { isReadOnly: boolean } }) {
       )}
       <DamageNotice driveId={drive.id} />
       {drive.isReadOnly && <ErrorBanner errorCode="readOnly" />}
-      {!drive.isKnown && <NewDrivePrompt key={drive.id} />}
     </>
   );
 }

@@ -15,7 +15,9 @@ interface StatusText {
   size?: string;
 }
 
-function describeState(state: 'noAccess' | 'scanning' | 'empty' | 'noSelection'): StatusText {
+function describeState(
+  state: 'noAccess' | 'unreadable' | 'scanning' | 'empty' | 'noSelection',
+): StatusText {
   return {
     title: i18n.t(`dashboard:library.${state}.title`),
     detail: i18n.t(`dashboard:library.${state}.detail`),
@@ -35,8 +37,7 @@ function getBackedUpTitleKey({ cloudOnlyCount }: OverviewFigures, isLimited: boo
   return cloudOnlyCount > 0 ? 'exceptCloudTitle' : 'title';
 }
 
-function describeFigures(figures: OverviewFigures | null, isLimited: boolean): StatusText {
-  if (!figures) return describeState('scanning');
+function describeFigures(figures: OverviewFigures, isLimited: boolean): StatusText {
   if (figures.assetCount === 0) return describeState(isLimited ? 'noSelection' : 'empty');
   if (figures.notBackedUpCount === 0) {
     return {
@@ -54,10 +55,17 @@ function describeFigures(figures: OverviewFigures | null, isLimited: boolean): S
 /** The count and size of what has no backup, or why there are none. */
 export function LibraryStatus({ figures }: { figures: OverviewFigures | null }) {
   const hasAccess = useAccessReason() === undefined;
-  const isLimited = useStore(useEngine().library.store, (state) => state.access === 'limited');
-  const { title, detail, size } = hasAccess
-    ? describeFigures(figures, isLimited)
-    : describeState('noAccess');
+  const { store } = useEngine().library;
+  const isLimited = useStore(store, (state) => state.access === 'limited');
+  const hasListingFailed = useStore(store, (state) => state.errorCode !== null);
+
+  function describeLibrary(): StatusText {
+    if (!hasAccess) return describeState('noAccess');
+    if (figures) return describeFigures(figures, isLimited);
+    return describeState(hasListingFailed ? 'unreadable' : 'scanning');
+  }
+
+  const { title, detail, size } = describeLibrary();
   return (
     <View accessible style={styles.status}>
       <Text variant="heading" isTabular maxFontSizeMultiplier={maxFontScales.title}>

@@ -1,29 +1,29 @@
-import { spacing } from '@portside/theme';
+import PlugZap from 'lucide-react-native/icons/plug-zap';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { CardHeader } from '../../components/CardHeader';
 import { Columns } from '../../components/Columns';
-import { Text } from '../../components/Text';
 import { useSettings } from '../../stores/use-settings';
 import { DeletionNote } from './DeletionNote';
 import { useDriveBackup } from './use-backup-action';
 
 /** Asks before the first automatic backup to a drive. Not Now lasts until its next connection. */
-export function NewDrivePrompt() {
+export function NewDrivePrompt({ driveName }: { driveName: string }) {
   const { t } = useTranslation(['dashboard', 'common']);
   const { autoBackupOnConnect } = useSettings();
   const backup = useDriveBackup('auto');
   const [isDismissed, setIsDismissed] = useState(false);
   if (!autoBackupOnConnect || isDismissed || backup.disabledReason !== undefined) return null;
   return (
-    <>
-      <View accessible style={styles.question}>
-        <Text variant="row">{t('drive.prompt.title')}</Text>
-        <Text variant="detail" color="secondary">
-          {t('drive.prompt.message')}
-        </Text>
-      </View>
+    <Card>
+      <CardHeader
+        icon={PlugZap}
+        tone="blue"
+        title={t('drive.prompt.title')}
+        detail={t('drive.prompt.message', { name: driveName })}
+      />
       <DeletionNote />
       <Columns>
         <Button
@@ -40,10 +40,6 @@ export function NewDrivePrompt() {
           onPress={backup.onPress}
         />
       </Columns>
-    </>
+    </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  question: { gap: spacing.xxs },
-});

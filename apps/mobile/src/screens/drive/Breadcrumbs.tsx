@@ -40,9 +40,9 @@ export function Breadcrumbs({ driveName, directory, onOpen }: BreadcrumbsProps) 
             <Icon icon={ChevronRight} size="small" color="muted" />
           </Fragment>
         ))}
-        <View style={styles.crumb}>
-          <Text variant="label">{segments.at(-1)}</Text>
-        </View>
+        <Text variant="label" style={styles.currentName}>
+          {segments.at(-1)}
+        </Text>
       </ScrollView>
     </View>
   );
@@ -57,4 +57,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
   },
+  currentName: { paddingHorizontal: spacing.xs },
 });

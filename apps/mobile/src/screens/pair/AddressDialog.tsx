@@ -3,17 +3,18 @@ import { parseComputerAddress } from '@portside/protocol';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { TextField } from '../../components/TextField';
 import { describeError } from '../../i18n/error-messages';
 import { useAction } from '../../stores/use-action';
 
-interface AddressFormProps {
+interface AddressDialogProps {
   onSubmit: (address: ComputerAddress) => Promise<void>;
+  onClose: () => void;
 }
 
-function AddressForm({ onSubmit }: AddressFormProps) {
+/** For networks that block discovery. Mounted only while it is open, so that it starts empty. */
+export function AddressDialog({ onSubmit, onClose }: AddressDialogProps) {
   const { t } = useTranslation('pair');
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
@@ -23,15 +24,21 @@ function AddressForm({ onSubmit }: AddressFormProps) {
     if (address)
       await onSubmit(address).catch((failure: unknown) => setError(describeError(failure)));
   });
-
   return (
-    <>
+    <Dialog
+      isVisible
+      icon={Keyboard}
+      tone="purple"
+      title={t('address.title')}
+      action={{ label: t('address.connect'), isLoading: connect.isPending, onPress: connect.run }}
+      onClose={onClose}
+    >
+      {/* Uncontrolled: a `value` would reach the overlay one render late, and move the caret. */}
       <TextField
         label={t('address.label')}
         placeholder={t('address.placeholder')}
         hint={t('address.hint')}
         error={error}
-        value={text}
         onChangeText={setText}
         onSubmitEditing={() => connect.run()}
         autoCapitalize="none"
@@ -40,29 +47,6 @@ function AddressForm({ onSubmit }: AddressFormProps) {
         keyboardType="numbers-and-punctuation"
         returnKeyType="go"
       />
-      <Button label={t('address.connect')} isLoading={connect.isPending} onPress={connect.run} />
-    </>
-  );
-}
-
-interface AddressDialogProps extends AddressFormProps {
-  isVisible: boolean;
-  onClose: () => void;
-}
-
-/** For networks that block discovery. */
-export function AddressDialog({ isVisible, onClose, onSubmit }: AddressDialogProps) {
-  const { t } = useTranslation(['pair', 'common']);
-  return (
-    <Dialog
-      isVisible={isVisible}
-      icon={Keyboard}
-      tone="purple"
-      title={t('address.title')}
-      closeLabel={t('common:actions.cancel')}
-      onClose={onClose}
-    >
-      <AddressForm onSubmit={onSubmit} />
     </Dialog>
   );
 }

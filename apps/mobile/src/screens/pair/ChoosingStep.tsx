@@ -8,12 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
-import { HelpLink } from '../../navigation/HelpLink';
 import { ComputerIllustration } from '../../components/illustrations/ComputerIllustration';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
+import { HelpLink } from '../../navigation/HelpLink';
 import { useEngine, useServices } from '../../stores/contexts';
 import { useAction } from '../../stores/use-action';
 import { AddressDialog } from './AddressDialog';
@@ -21,6 +21,7 @@ import { DiscoveredComputerRow } from './DiscoveredComputerRow';
 import { DiscoveryAdvice } from './DiscoveryAdvice';
 import { PairedComputer } from './PairedComputer';
 import { useDiscovery } from './use-discovery';
+import { useIsSending } from './use-is-sending';
 
 function Introduction() {
   const { t } = useTranslation('pair');
@@ -50,6 +51,7 @@ export function ChoosingStep({
   const paired = useStore(computers.pairing, (state) => state.computer);
   const isOnline = useStore(computers.store, (state) => state.target !== null);
   const { discovered, isDenied, hasTimedOut } = useDiscovery();
+  const isSending = useIsSending();
   const [isTypingAddress, setIsTypingAddress] = useState(false);
   const openSettings = useAction(() => permissions.openSettings());
   // A paired computer that refuses the connection stays listed, so that it can be paired again.
@@ -70,7 +72,8 @@ export function ChoosingStep({
           action={{ label: t('common:actions.openSettings'), onPress: openSettings.run }}
         />
       )}
-      {!isDenied && (
+      {isSending && <Banner icon={Wifi} tone="purple" message={t('paired.sending')} />}
+      {!isDenied && !isSending && (
         <RowGroup
           title={t(paired ? 'nearby.others' : 'nearby.title')}
           footnote={paired ? t('paired.replaceNote') : undefined}
@@ -101,11 +104,9 @@ export function ChoosingStep({
         </RowGroup>
       )}
       {!paired && <HelpLink topicId="getCompanion" label={t('getCompanion')} isCentered />}
-      <AddressDialog
-        isVisible={isTypingAddress}
-        onSubmit={onChoose}
-        onClose={() => setIsTypingAddress(false)}
-      />
+      {isTypingAddress && (
+        <AddressDialog onSubmit={onChoose} onClose={() => setIsTypingAddress(false)} />
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { isSessionUnfinished, type Computer } from '@portside/core';
+import type { Computer } from '@portside/core';
 import Laptop from 'lucide-react-native/icons/laptop';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
@@ -11,17 +11,14 @@ import { describeErrorCode } from '../../i18n/error-messages';
 import { formatDate } from '../../i18n/formatters';
 import { useEngine } from '../../stores/contexts';
 import { useAction } from '../../stores/use-action';
+import { useIsSending } from './use-is-sending';
 
 export function PairedComputer({ computer }: { computer: Computer }) {
   const { t } = useTranslation('pair');
-  const { computers, sessions } = useEngine();
+  const { computers } = useEngine();
   const isOnline = useStore(computers.store, (state) => state.target !== null);
   const errorCode = useStore(computers.store, (state) => state.errorCode);
-  const isSending = useStore(
-    sessions.store,
-    ({ progress }) =>
-      progress?.session.targetId === computer.id && isSessionUnfinished(progress.session),
-  );
+  const isSending = useIsSending();
   const [isConfirming, setIsConfirming] = useState(false);
   const unpair = useAction(() => {
     setIsConfirming(false);

@@ -1,4 +1,4 @@
-import { BATTERY_RESUME_MARGIN_PCT, type PauseReason } from '@portside/core';
+import { BATTERY_RESUME_MARGIN_PCT, type PauseReason, type TransferSession } from '@portside/core';
 import type { LucideIcon } from 'lucide-react-native';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import Camera from 'lucide-react-native/icons/camera';
@@ -21,12 +21,15 @@ const ICON_BY_REASON: Record<PauseReason, LucideIcon> = {
   background: Moon,
 };
 
-export function PauseBanner({ reason, targetName }: { reason: PauseReason; targetName: string }) {
+export function PauseBanner({ session }: { session: TransferSession }) {
+  const { pauseReason: reason, targetName, targetType } = session;
   const { t } = useTranslation('transfer');
   const resumeLevelPct = useSettings().batteryPausePct + BATTERY_RESUME_MARGIN_PCT;
   const title = t(`paused.${reason}.title`);
   useAnnouncement(title);
-  const message = t(`paused.${reason}.message`, {
+  // A drive occupies the only port, so the user needs to know how to charge.
+  const isPortTaken = reason === 'battery' && targetType === 'drive';
+  const message = t(isPortTaken ? 'paused.battery.driveMessage' : `paused.${reason}.message`, {
     name: targetName,
     resumeLevel: formatPercent(resumeLevelPct / 100),
   });

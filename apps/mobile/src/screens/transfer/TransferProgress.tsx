@@ -13,7 +13,7 @@ export function TransferProgress({ progress }: { progress: SessionProgress }) {
   if (isPaused) {
     return (
       <>
-        <PauseBanner reason={session.pauseReason} targetName={session.targetName} />
+        <PauseBanner session={session} />
         {phase === 'transferring' && <ProgressFigures progress={progress} />}
       </>
     );

@@ -69,7 +69,7 @@ function formatTotal(total: string, isPlanning: boolean): string {
 }
 
 export function formatItemRatio({ session, isPlanning }: SessionProgress): string {
-  return i18n.t('transfer:progress.items', {
+  return i18n.t(`transfer:progress.${session.kind === 'verify' ? 'files' : 'items'}`, {
     count: session.itemsTotal,
     done: formatCount(session.itemsDone + session.itemsSkipped + session.itemsFailed),
     total: formatTotal(formatCount(session.itemsTotal), isPlanning),
