@@ -128,6 +128,22 @@ describe('deleting from the drive', () => {
     expect((await planDeletion(app)).mayBeOnlyCopy).toBe(true);
   });
 
+  it('warns of the only copy of an edit that the phone has replaced since', async () => {
+    const app = await startBackedUpPhone({ ...createPhotoFiles(1), ...EDITED_PHOTO });
+    writeTestFiles(
+      app.directories.libraryDirectory,
+      { 'IMG_0001_edited.JPG': 'later' },
+      new Date(),
+    );
+    expect((await planDeletion(app)).mayBeOnlyCopy).toBe(true);
+  });
+
+  it('warns of the only copy of an earlier edit', async () => {
+    const app = await startBackedUpPhone({ ...createPhotoFiles(1), ...EDITED_PHOTO });
+    await editAgain(app);
+    expect((await planDeletion(app)).mayBeOnlyCopy).toBe(true);
+  });
+
   it('warns of the only copy when another phone relies on the files', async () => {
     const app = await startNewPhone(await startBackedUpPhone(createPhotoFiles(1)));
     await restoreDrive(app);

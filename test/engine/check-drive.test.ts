@@ -53,6 +53,11 @@ describe('Check Drive', () => {
     expect(await getNotBackedUpCount(app)).toBe(2);
   });
 
+  it('counts found damage as a failed session in the health inputs', async () => {
+    const app = await startDamagedPhone();
+    expect(app.engine.backups.status.getState().hasLastBackupFailed).toBe(true);
+  });
+
   it('copies damaged assets again, and deletes nothing from the phone', async () => {
     const app = await startDamagedPhone();
     app.engine.settings.update({ deleteAfterTransfer: true });

@@ -1,9 +1,10 @@
 import type { Manifest } from '../archive/manifest';
-import { hasSameFiles } from '../archive/manifest-entry';
+import type { AssetEntry } from '../archive/manifest-entry';
 import type { Engine } from '../engine/engine';
-import { PortsideError } from '../model/errors';
+import { catchErrorCode, PortsideError } from '../model/errors';
+import { isCloudOnly } from '../model/media';
 import { getDirectoryPath } from '../support/paths';
-import { findAssetsOnPhone, findRecordedAssets } from './drive-records';
+import { findRecordedAssets } from './drive-records';
 import { hasItemPath, type DriveItem } from './listing/drive-item';
 import { groupItems } from './listing/group-items';
 import { readDirectory } from './listing/list-directory';
@@ -16,7 +17,7 @@ export interface DriveDeletionPlan {
   item: DriveItem;
   /** Includes files that the manifest names and the drive has lost. */
   paths: string[];
-  /** False only when this phone holds the asset, and no other phone's entry names its files. */
+  /** False only when this phone holds every one of these files, and no other phone's entry names them. */
   mayBeOnlyCopy: boolean;
   blocker: DeletionBlocker | null;
 }
@@ -35,17 +36,31 @@ function findBlocker(
   return isAwaited ? 'pendingDeletion' : null;
 }
 
+/** Whether the phone holds the very version that `entry` describes, and not only in iCloud. */
+async function isUnchangedOnPhone({ services }: Engine, entry: AssetEntry): Promise<boolean> {
+  const query = services.photoLibrary.getAssets([entry.assetId]);
+  const [asset] = await catchErrorCode(query, 'permissionDenied', []);
+  if (asset?.modifiedAt !== entry.metadata.modifiedAt) return false;
+  const [resources] = await services.photoLibrary.getResources([entry.assetId]);
+  return !!resources && !isCloudOnly(resources);
+}
+
 async function isHeldByThisPhoneAlone(
   engine: Engine,
   manifest: Manifest,
   item: DriveItem,
+  paths: ReadonlySet<string>,
 ): Promise<boolean> {
   const entries = manifest.getEntriesForPath(item.path).filter((entry) => entry.kind === 'asset');
   if (entries.some((entry) => entry.installationId !== engine.installationId)) return false;
-  const assetIds = entries
-    .filter((entry) => hasSameFiles(entry.resources, item.entry?.resources ?? []))
-    .map((entry) => entry.assetId);
-  return (await findAssetsOnPhone(engine, assetIds)).length > 0;
+  for (const entry of entries) {
+    // An earlier edit is in no entry, and the phone no longer has it.
+    const namesEveryFile = [...paths].every((path) =>
+      entry.resources.some((file) => file.path === path),
+    );
+    if (namesEveryFile && (await isUnchangedOnPhone(engine, entry))) return true;
+  }
+  return false;
 }
 
 /** What deleting the item that has the file at `path` would do. Rejects with `notFound`. */
@@ -62,7 +77,7 @@ export async function planDriveDeletion(
   if (!item) throw new PortsideError('notFound', `no item has the path ${path}`);
 
   const paths = new Set([...item.resources, ...item.files].map((file) => file.path));
-  const mayBeOnlyCopy = !(await isHeldByThisPhoneAlone(engine, manifest, item));
+  const mayBeOnlyCopy = !(await isHeldByThisPhoneAlone(engine, manifest, item, paths));
   const blocker = findBlocker(engine, driveId, await findRecordedAssets(engine, driveId, paths));
   return { driveId, item, paths: [...paths], mayBeOnlyCopy, blocker };
 }

@@ -46,6 +46,10 @@ export async function runDriveSession(
       await reader.saveStates();
       await endTargetSession(target);
     },
-    onEnd: () => undefined,
+    onEnd({ itemsFailed }) {
+      // Damage lowers the health score even when its originals have left the phone.
+      if (kind === 'verify' && itemsFailed > 0)
+        engine.backups.status.setState({ hasLastBackupFailed: true });
+    },
   });
 }

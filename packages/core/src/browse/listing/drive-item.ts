@@ -64,7 +64,7 @@ export function getItemBadges({ resources }: DriveItem): ItemBadge[] {
   return badges;
 }
 
-function isRender({ type }: ItemResource): boolean {
+export function isRender({ type }: ItemResource): boolean {
   return type === 'fullSizePhoto' || type === 'fullSizeVideo';
 }
 

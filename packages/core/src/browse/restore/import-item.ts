@@ -1,3 +1,4 @@
+import type { Manifest } from '../../archive/manifest';
 import { archivePathSchema, type StoredResource } from '../../archive/manifest-entry';
 import type { ImportRequest } from '../../devices/photo-library';
 import { catchErrorCode, PortsideError } from '../../model/errors';
@@ -11,10 +12,25 @@ export interface ImportedAsset {
   resources: StoredResource[];
 }
 
-function getImportMetadata({ entry }: DriveItem): ImportRequest['metadata'] {
+/** Identical duplicates return as one asset, which gets the favourite flag and albums of each. */
+function getImportMetadata(
+  manifest: Manifest,
+  { entry, path }: DriveItem,
+): ImportRequest['metadata'] {
   if (entry?.kind === 'asset') {
-    const { createdAt, isFavorite, location, albumNames } = entry.metadata;
-    return { createdAt, isFavorite, location, albumNames };
+    const duplicates = manifest
+      .getEntriesForPath(path)
+      .flatMap((other) =>
+        other.kind === 'asset' && other.installationId === entry.installationId
+          ? other.metadata
+          : [],
+      );
+    return {
+      createdAt: entry.metadata.createdAt,
+      location: entry.metadata.location,
+      isFavorite: duplicates.some(({ isFavorite }) => isFavorite),
+      albumNames: [...new Set(duplicates.flatMap(({ albumNames }) => albumNames))],
+    };
   }
   if (entry?.category !== 'capture') return null;
   return { createdAt: entry.createdAt, isFavorite: false, location: null, albumNames: [] };
@@ -34,13 +50,13 @@ export function splitUnindexedPair(
 }
 
 export async function importResources(
-  { engine, driveId }: DriveSession,
+  { engine, driveId, manifest }: DriveSession,
   item: DriveItem,
   resources: StoredResource[],
 ): Promise<ImportedAsset> {
   const connection = engine.drives.requireConnection(driveId);
   const request = {
-    metadata: getImportMetadata(item),
+    metadata: getImportMetadata(manifest, item),
     resources: resources.map(({ type, filename, path }) => {
       return { type, filename, fileUri: connection.volume.getFileUri(path) };
     }),
@@ -66,7 +82,7 @@ export async function findAcceptedResources(
 
 /** Makes a restored asset count as backed up. A drive that takes no entry leaves the record alone. */
 export async function recordImport(
-  { engine, driveId }: DriveSession,
+  { engine, driveId, manifest }: DriveSession,
   item: DriveItem,
   { assetId, resources }: ImportedAsset,
 ): Promise<void> {
@@ -76,7 +92,7 @@ export async function recordImport(
   const hasValidPaths = resources.every(({ path }) => archivePathSchema.safeParse(path).success);
   if (archive.writeBlocker === null && hasValidPaths) {
     // With limited access the library takes no albums, which the new entry must not lose.
-    const metadata = extractMetadata({ ...asset, ...getImportMetadata(item) });
+    const metadata = extractMetadata({ ...asset, ...getImportMetadata(manifest, item) });
     const entry = { installationId: engine.installationId, assetId, metadata, resources };
     await catchErrorCode(archive.indexAsset(entry), 'diskFull', undefined);
   }

@@ -1,16 +1,13 @@
+import type { StoredResource } from '../../archive/manifest-entry';
 import { createSourceGate } from '../../backup/source-gate';
 import type { Services } from '../../devices';
 import { LOOKUP_BATCH_SIZE } from '../../library/library-scanner';
-import {
-  isCloudOnly,
-  isOriginalResource,
-  type AssetResource,
-  type AssetSummary,
-} from '../../model/media';
+import { isCloudOnly, type AssetResource, type AssetSummary } from '../../model/media';
 import { addToGroup, splitIntoChunks } from '../../support/collections';
 import { createKeyedLock } from '../../support/keyed-lock';
 import { forEachSliced } from '../../support/scheduling';
 import type { DriveSession } from '../drive-session';
+import { isRender, listOriginals } from '../listing/drive-item';
 
 interface Content {
   filename: string;
@@ -19,7 +16,7 @@ interface Content {
 }
 
 /**
- * The original files that the photo library holds, by content. A resource is hashed at most once,
+ * The files that the photo library holds, by content. A resource is hashed at most once,
  * and only when a file of its size is looked for.
  */
 export class LibraryContents {
@@ -28,8 +25,10 @@ export class LibraryContents {
   private readonly knownSizes = new Set<number | null>();
   /** By byte size, which is null where the library reports none. */
   private readonly unhashed = new Map<number | null, { assetId: string; resourceId: string }[]>();
-  /** Originals that are only in iCloud cannot be read, so their name and size stand for them. */
+  /** Files that are only in iCloud cannot be read, so their name and size stand for them. */
   private readonly cloudKeys = new Set<string>();
+  /** Primary paths of the items that an asset in the library was copied to or restored from. */
+  private readonly linkedPaths = new Set<string>();
   private readonly lock = createKeyedLock();
   private readonly createCopyContext = createSourceGate();
 
@@ -43,6 +42,7 @@ export class LibraryContents {
     const unrecordedAssets: AssetSummary[] = [];
     await forEachSliced(await control.runStep(() => engine.library.listAssets()), (asset) => {
       const record = records.get(asset.assetId);
+      if (record?.resources[0]) contents.linkedPaths.add(record.resources[0].path);
       if (record?.modifiedAt === asset.modifiedAt) contents.addFiles(record.resources);
       else unrecordedAssets.push(asset);
     });
@@ -56,7 +56,12 @@ export class LibraryContents {
     return contents;
   }
 
-  addFiles(files: readonly Omit<Content, 'filename'>[]): void {
+  addImport(itemPath: string, files: readonly Content[]): void {
+    this.linkedPaths.add(itemPath);
+    this.addFiles(files);
+  }
+
+  private addFiles(files: readonly Omit<Content, 'filename'>[]): void {
     for (const { sha256, byteSize } of files) {
       this.knownHashes.add(sha256);
       this.knownSizes.add(byteSize);
@@ -68,7 +73,20 @@ export class LibraryContents {
     return this.knownSizes.has(byteSize);
   }
 
-  async hasFiles(files: readonly Content[], signal: AbortSignal): Promise<boolean> {
+  /**
+   * Another edit of the same original is another item, unless the library's asset is this item's own,
+   * edited or reverted since.
+   */
+  hasItem(
+    itemPath: string,
+    resources: readonly StoredResource[],
+    signal: AbortSignal,
+  ): Promise<boolean> {
+    const renders = this.linkedPaths.has(itemPath) ? [] : resources.filter(isRender);
+    return this.hasFiles([...listOriginals(resources), ...renders], signal);
+  }
+
+  private async hasFiles(files: readonly Content[], signal: AbortSignal): Promise<boolean> {
     for (const { filename, byteSize, sha256 } of files) {
       if (this.cloudKeys.has(`${filename}/${byteSize}`)) continue;
       await this.hashUntilFound(byteSize, sha256, signal);
@@ -82,7 +100,7 @@ export class LibraryContents {
     const { id: resourceId, filename, byteSize, isLocal } = resource;
     this.knownSizes.add(byteSize);
     if (isLocal) addToGroup(this.unhashed, byteSize, { assetId, resourceId });
-    else if (isOriginalResource(resource.type)) this.cloudKeys.add(`${filename}/${byteSize}`);
+    else this.cloudKeys.add(`${filename}/${byteSize}`);
   }
 
   private async hashUntilFound(byteSize: number | null, sha256: string, signal: AbortSignal) {

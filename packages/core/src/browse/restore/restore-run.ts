@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import type { StoredResource } from '../../archive/manifest-entry';
-import { getErrorCode } from '../../model/errors';
-import { sumByteSizes } from '../../model/media';
+import { catchErrorCode, getErrorCode } from '../../model/errors';
+import { isOriginalResource, sumByteSizes } from '../../model/media';
 import type { SessionTask } from '../../session/session-job';
 import { createKeyedLock } from '../../support/keyed-lock';
 import { getFilename } from '../../support/paths';
@@ -73,23 +73,43 @@ export class RestoreRun {
     );
   }
 
-  private async importUnlessPresent(work: ItemWork, resources: StoredResource[]): Promise<void> {
+  /** Returns the files to import. People delete `.AAE` files as clutter, so a missing edit is left out. */
+  private async verifyFiles(
+    files: StoredResource[],
+    context: WorkContext,
+  ): Promise<StoredResource[]> {
+    const { manifest, reader } = this.session;
+    const checks = files
+      .filter(({ path }) => manifest.getFile(path))
+      .map((file) => {
+        const check = reader.verifyFile(file, context, COPY_PASS_WEIGHT).then(() => true);
+        return isOriginalResource(file.type) ? check : catchErrorCode(check, 'copyMissing', false);
+      });
+    if ((await settleAll(checks)).every(Boolean)) return files;
+    this.noteLostEdits();
+    return listOriginals(files);
+  }
+
+  private noteLostEdits(): void {
+    if (!this.hasNotedLostEdits) this.session.control.addNote('editsNotRestored');
+    this.hasNotedLostEdits = true;
+  }
+
+  private async importUnlessPresent(work: ItemWork, files: StoredResource[]): Promise<void> {
     const { item, context, importedAssets } = work;
-    const { manifest, reader, engine } = this.session;
-    if (await this.library.hasFiles(listOriginals(resources), context.signal)) return;
-    const knownFiles = resources.filter(({ path }) => manifest.getFile(path));
-    await settleAll(knownFiles.map((file) => reader.verifyFile(file, context, COPY_PASS_WEIGHT)));
+    if (await this.library.hasItem(item.path, files, context.signal)) return;
+    const resources = await this.verifyFiles(files, context);
     try {
       const asset = await this.limitImports(() => {
         throwIfCancelled(context.signal);
         return importResources(this.session, item, resources);
       });
       importedAssets.push(asset);
-      this.library.addFiles(resources);
+      this.library.addImport(item.path, resources);
     } catch (error) {
       const separateFiles = splitUnindexedPair(item, resources);
       if (getErrorCode(error) !== 'importFailed' || separateFiles.length === 0) throw error;
-      engine.services.logError(error);
+      this.session.engine.services.logError(error);
       for (const file of separateFiles) await this.importUnlessPresent(work, [file]);
     }
   }
@@ -99,10 +119,7 @@ export class RestoreRun {
     const hasLostEdit = asset.resources.some(
       (file) => file.type !== 'other' && !resources.includes(file),
     );
-    if (hasLostEdit && !this.hasNotedLostEdits) {
-      this.hasNotedLostEdits = true;
-      this.session.control.addNote('editsNotRestored');
-    }
+    if (hasLostEdit) this.noteLostEdits();
     await recordImport(this.session, item, { ...asset, resources });
   }
 }

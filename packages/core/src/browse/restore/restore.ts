@@ -6,7 +6,13 @@ import type { SessionProgress } from '../../session/session-run';
 import { getDirectoryPath } from '../../support/paths';
 import { forEachSliced } from '../../support/scheduling';
 import { runDriveSession, type DriveSession } from '../drive-session';
-import { isMediaItem, listOriginals, type DriveFile, type DriveItem } from '../listing/drive-item';
+import {
+  createDriveItem,
+  isMediaItem,
+  listOriginals,
+  type DriveFile,
+  type DriveItem,
+} from '../listing/drive-item';
 import { groupItems } from '../listing/group-items';
 import { readDirectory, walkDirectory } from '../listing/list-directory';
 import { LibraryContents } from './library-contents';
@@ -46,6 +52,22 @@ async function listRequestedItems(
   for (const directory of directories) {
     await walkDirectory(readContents, directory, (files) => addItems(files, () => true));
   }
+  // An item that has lost every file is in no listing, and must fail rather than go unmentioned.
+  await forEachSliced(manifest.listEntries(), (entry) => {
+    const [primary] = entry.resources;
+    if (!primary || items.has(primary.path)) return;
+    if (
+      !directories.some((directory) => directory === '' || primary.path.startsWith(`${directory}/`))
+    )
+      return;
+    const missingFile = {
+      path: primary.path,
+      byteSize: primary.byteSize,
+      modifiedAt: entry.writtenAt,
+    };
+    const missingItems = [createDriveItem(entry.resources, [missingFile], entry)].flat();
+    missingItems.filter(isMediaItem).forEach((item) => items.set(item.path, item));
+  });
   const requestedPaths = new Set(itemPaths);
   for (const directory of new Set(itemPaths.map(getDirectoryPath))) {
     await addItems((await readContents(directory)).files, (item) =>
