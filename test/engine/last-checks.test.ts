@@ -108,6 +108,7 @@ describe('the deletion waits for the user', () => {
     ],
     ['the app leaves the foreground', (app) => app.controls.lifecycle.setState('background')],
     ['the app is covered', (app) => app.controls.lifecycle.setState('inactive')],
+    ['the session is paused', (app) => app.engine.sessions.pause()],
     ['the session is cancelled', (app) => void app.engine.sessions.cancel()],
   ])('when %s during the last checks', async (_name, interrupt) => {
     const app = await startDeletingEngine();

@@ -23,6 +23,7 @@ export interface DeletionScope {
   services: Services;
   handle: TargetHandle;
   records: TargetRecords;
+  /** Aborts on pause and on cancel. */
   signal: AbortSignal;
   /** Every frame of each burst. Empty when limited access may be hiding frames. */
   framesByBurstId: ReadonlyMap<string, readonly AssetSummary[]>;
@@ -30,7 +31,7 @@ export interface DeletionScope {
 }
 
 export type DeletionResult =
-  /** Nothing was asked: the app is not active, the target is gone, or the session is cancelled. */
+  /** Nothing was asked: the app is not active, the target is gone, or `signal` has aborted. */
   | { status: 'deferred' }
   | { status: 'finished'; deleted: VerifiedCopy[]; kept: KeptAsset[]; error: unknown };
 

@@ -104,11 +104,10 @@ export async function runDeletionPhase(run: BackupRun): Promise<void> {
   control.setPhase('deleting');
   const assets = await control.runStep(() => library.listAssets());
   const hasFullAccess = library.store.getState().access === 'granted';
-  const scope: DeletionScope = {
+  const scope: Omit<DeletionScope, 'signal'> = {
     services,
     handle,
     records,
-    signal: control.signal,
     framesByBurstId: groupBurstFrames(hasFullAccess ? assets : []),
     isRequested: (asset) => run.isDeletionRequested(asset),
   };
@@ -116,7 +115,9 @@ export async function runDeletionPhase(run: BackupRun): Promise<void> {
   const candidates = [...run.deletionCandidates.values()];
   for (const copies of splitIntoPrompts(candidates, scope.framesByBurstId)) {
     await waitWhileInactive(services.lifecycle, control.signal);
-    const result = await control.runStep(() => deleteVerifiedAssets(scope, copies));
+    const result = await control.runStep((signal) =>
+      deleteVerifiedAssets({ ...scope, signal }, copies),
+    );
     if (result.status === 'deferred') return;
     copies.forEach((copy) => run.deletionCandidates.delete(copy.assetId));
     run.report.keptAssets.push(...result.kept);
