@@ -1,7 +1,12 @@
 import { rmSync, writeFileSync } from 'node:fs';
 import { checkDrive, dismissDamage, listDamagedFiles, repairDamage } from '@portside/core';
 import { describe, expect, it } from 'vitest';
-import { getNotBackedUpCount, startBackedUpPhone, startNewPhone } from './restore-helpers';
+import {
+  getNotBackedUpCount,
+  restoreDrive,
+  startBackedUpPhone,
+  startNewPhone,
+} from './restore-helpers';
 import {
   createPhotoFiles,
   MONTH_DIRECTORY,
@@ -70,6 +75,13 @@ describe('Check Drive', () => {
       state: 'completed',
       itemsDone: 4,
     });
+  });
+
+  it('does not restore the damaged file that Copy Again leaves on the drive', async () => {
+    const oldPhone = await startDamagedPhone();
+    await repairDamage(oldPhone.engine, oldPhone.getDriveId(), await listDamage(oldPhone));
+    const { session } = await restoreDrive(await startNewPhone(oldPhone));
+    expect(session).toMatchObject({ state: 'completed', itemsDone: 4 });
   });
 
   it('offers no repair for an asset that has left the phone', async () => {

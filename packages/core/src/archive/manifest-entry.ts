@@ -50,6 +50,8 @@ const removalEntrySchema = z.object({
   kind: z.literal('removal'),
   writtenAt: timestampSchema,
   paths: z.array(archivePathSchema),
+  /** Set when the files are still there, with other content, and their asset was copied again. */
+  reason: z.literal('changed').optional(),
 });
 
 export const manifestEntrySchema = z.discriminatedUnion('kind', [

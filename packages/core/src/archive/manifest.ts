@@ -30,10 +30,19 @@ export class Manifest {
   private readonly groups = new Map<string, StemGroup>();
   private readonly primaryPathsBySha256 = new Map<string, string[]>();
   private readonly primarySizesByFilename = new Map<string, number[]>();
+  private readonly replacedStemKeys = new Set<string>();
 
   apply(entry: ManifestEntry): void {
-    if (entry.kind === 'removal') entry.paths.forEach((path) => this.removeFile(path));
-    else this.addEntry(entry);
+    if (entry.kind !== 'removal') return this.addEntry(entry);
+    for (const path of entry.paths) {
+      this.removeFile(path);
+      if (entry.reason === 'changed') this.replacedStemKeys.add(getStemKey(path));
+    }
+  }
+
+  /** Whether a file of this stem was found changed, so that its asset was copied under another. */
+  isStemReplaced(path: string): boolean {
+    return this.replacedStemKeys.has(getStemKey(path));
   }
 
   listEntries(): Iterable<ItemEntry> {

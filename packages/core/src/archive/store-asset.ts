@@ -92,7 +92,7 @@ async function placeAsset(
   const paths = changedPaths.filter((path) => manifest.getEntriesForPath(path).length === 0);
   if (paths.length > 0) {
     await io.commit({
-      entry: { kind: 'removal', writtenAt: Date.now(), paths },
+      entry: { kind: 'removal', writtenAt: Date.now(), paths, reason: 'changed' },
       changedDirectories: [],
     });
   }

@@ -42,8 +42,13 @@ export function watchForAutoBackup(engine: Engine): Unsubscribe {
   const subscriptions = [
     drives.store.subscribe(({ connection }, previous) => {
       if (connection === previous.connection) return;
-      if (connection) restartDebounce();
-      else clearTimeout(debounceTimer);
+      if (connection) return restartDebounce();
+      clearTimeout(debounceTimer);
+      // A session that nobody asked for, and that has not begun to copy, must not block all others.
+      const { progress } = sessions.store.getState();
+      const hasNotBegun =
+        progress?.phase === 'preparing' || progress?.phase === 'awaitingSpaceDecision';
+      if (hasNotBegun && progress.session.kind === 'auto') void sessions.cancel();
     }),
     computers.store.subscribe(({ target }, previous) => {
       if (target && !previous.target && backups.status.getState().unfinishedRequest)
@@ -51,9 +56,11 @@ export function watchForAutoBackup(engine: Engine): Unsubscribe {
     }),
     services.lifecycle.subscribe((state) => {
       if (state === 'inactive') return;
-      // A summary that the user has not seen yet is not replaced.
-      if (state === 'active' && wasInBackground && !sessions.store.getState().progress)
-        restartDebounce();
+      // A summary that the user is waiting for, or that tells of a deletion, is not replaced.
+      const { progress } = sessions.store.getState();
+      const hasSummary =
+        progress && (progress.isUserInitiated || progress.session.itemsDeleted > 0);
+      if (state === 'active' && wasInBackground && !hasSummary) restartDebounce();
       wasInBackground = state === 'background';
     }),
     sessions.store.subscribe(() => {

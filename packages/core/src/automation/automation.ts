@@ -5,6 +5,7 @@ import { watchForAutoBackup } from './auto-backup';
 import { watchBackground } from './background-watch';
 import { watchBattery } from './battery-watch';
 import { watchLibrary } from './library-watch';
+import { watchScreen } from './screen-watch';
 import { watchComputer, watchDrives } from './target-watch';
 
 const WATCHERS = [
@@ -15,6 +16,7 @@ const WATCHERS = [
   watchDrives,
   watchComputer,
   watchCaptures,
+  watchScreen,
 ];
 
 /** Starts everything that the app does by itself. Returns an idempotent function that stops it. */

@@ -3,7 +3,7 @@ import type { BackgroundActivity } from '../devices/phone';
 import type { Engine } from '../engine/engine';
 import type { SessionProgress } from '../session/session-run';
 
-function isWorking(progress: SessionProgress | null): progress is SessionProgress {
+export function isWorking(progress: SessionProgress | null): progress is SessionProgress {
   return progress?.session.state === 'running' && progress.phase !== 'awaitingSpaceDecision';
 }
 
@@ -23,21 +23,16 @@ function waitUntilNotWorking({ sessions }: Engine, signal: AbortSignal): Promise
   });
 }
 
-/** Keeps a session going outside the foreground for as long as iOS allows, and the screen on. */
+/** Keeps a session going outside the foreground for as long as iOS allows. */
 export function watchBackground(engine: Engine): Unsubscribe {
   const { services, sessions, settings, backups, database } = engine;
   const { lifecycle, background, logError } = services;
   let activity: BackgroundActivity | null = null;
-  let isScreenAwake = false;
   /** What iOS grants now: an activity's time, a background launch's time, or none. */
   let allowance: 'activity' | 'wake' | 'expired' = 'activity';
 
   function updateActivity(): void {
     const { progress } = sessions.store.getState();
-    if (isScreenAwake !== isWorking(progress)) {
-      isScreenAwake = !isScreenAwake;
-      lifecycle.setScreenAwake(isScreenAwake);
-    }
     if (
       isWorking(progress) &&
       allowance === 'activity' &&
@@ -103,6 +98,5 @@ export function watchBackground(engine: Engine): Unsubscribe {
   return () => {
     subscriptions.forEach((unsubscribe) => unsubscribe());
     activity?.end(false);
-    if (isScreenAwake) lifecycle.setScreenAwake(false);
   };
 }

@@ -1,16 +1,17 @@
 import type { Unsubscribe } from '../devices/io';
 import type { Engine } from '../engine/engine';
+import { checkRecordedFiles } from './recorded-files';
 
 const COMPUTER_POLL_INTERVAL_MS = 5000;
 
 /** Connects the attached drive, and keeps its records and its free space current. */
-export function watchDrives({ services, drives, sessions }: Engine): Unsubscribe {
+export function watchDrives({ services, drives, records, sessions }: Engine): Unsubscribe {
   const subscriptions = [
     drives.store.subscribe(({ connection }, previous) => {
       if (!connection || connection === previous.connection) return;
       connection
         .synchronizeRecords()
-        .then(() => connection.checkRecordedFiles())
+        .then(() => checkRecordedFiles(records, connection.driveId, connection))
         .catch(services.logError);
     }),
     sessions.store.subscribe(({ progress }) => {
@@ -22,7 +23,7 @@ export function watchDrives({ services, drives, sessions }: Engine): Unsubscribe
 }
 
 /** While a computer is paired and the app is open, polls it, and looks for it at a new address. */
-export function watchComputer({ services, computers }: Engine): Unsubscribe {
+export function watchComputer({ services, computers, records }: Engine): Unsubscribe {
   let stopWatching: Unsubscribe | null = null;
 
   function startWatching(): Unsubscribe {
@@ -52,6 +53,11 @@ export function watchComputer({ services, computers }: Engine): Unsubscribe {
   const subscriptions = [
     computers.pairing.subscribe(updateWatch),
     services.lifecycle.subscribe(updateWatch),
+    computers.store.subscribe(({ target }, previous) => {
+      const { computer } = computers.pairing.getState();
+      if (!computer || !target || target === previous.target) return;
+      checkRecordedFiles(records, computer.id, target).catch(services.logError);
+    }),
   ];
   updateWatch();
   return () => {

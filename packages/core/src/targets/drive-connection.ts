@@ -1,6 +1,5 @@
 import { Archive } from '../archive/archive';
 import type { IncomingFile } from '../archive/staged-file';
-import { findAbsentPaths } from '../archive/volume-files';
 import type {
   AssetCopyRequest,
   BackupTarget,
@@ -83,23 +82,6 @@ export class DriveConnection implements BackupTarget {
     if (!this.isSynchronized) return;
     this.knownSignature = await this.archive.readIndexSignature();
     await this.dependencies.records.saveSignature(this.driveId, this.knownSignature);
-  }
-
-  /** Unverifies each record that has lost a file, which changes nothing in the manifest. */
-  async checkRecordedFiles(): Promise<void> {
-    const records = await this.dependencies.records.loadTarget(this.driveId);
-    const entries = [...records.listEntries()].filter(([, record]) => record.verified);
-    const absentPaths = await findAbsentPaths(
-      entries.flatMap(([, record]) => record.resources),
-      (directory) => this.listFiles(directory),
-    );
-    if (absentPaths.size === 0) return;
-    const assetIds = entries
-      // A session may have stored the asset again since its directory was listed.
-      .filter(([assetId, record]) => records.get(assetId) === record)
-      .filter(([, record]) => record.resources.some(({ path }) => absentPaths.has(path)))
-      .map(([assetId]) => assetId);
-    await this.dependencies.records.markUnverified(this.driveId, assetIds);
   }
 
   listFiles(directory: string): Promise<DirectoryEntry[]> {

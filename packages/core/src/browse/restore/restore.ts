@@ -49,8 +49,10 @@ async function listRequestedItems(
       if (isMediaItem(item) && isRequested(item)) items.set(item.path, item);
     });
 
+  // What Copy Again left behind is damaged, or else the user's own edit: only a selection restores it.
+  const isBackup = (item: DriveItem) => item.entry !== null || !manifest.isStemReplaced(item.path);
   for (const directory of directories) {
-    await walkDirectory(readContents, directory, (files) => addItems(files, () => true));
+    await walkDirectory(readContents, directory, (files) => addItems(files, isBackup));
   }
   // An item that has lost every file is in no listing, and must fail rather than go unmentioned.
   await forEachSliced(manifest.listEntries(), (entry) => {
