@@ -44,6 +44,14 @@ describe('auto-backup', () => {
     expect(start).toHaveBeenCalledOnce();
   });
 
+  it('ends a session that has not begun when its drive is unplugged', async () => {
+    const { app, start } = await startKnownDriveEngine();
+    app.controls.battery.setStatus({ levelPct: 15, isCharging: false });
+    await reconnectDrive(app, AUTO_BACKUP_DEBOUNCE_MS);
+    app.controls.drive.remove();
+    expect((await start.mock.results[0].value).session.state).toBe('cancelled');
+  });
+
   it('leaves no History entry and no summary when nothing is new', async () => {
     const { app, start } = await startKnownDriveEngine();
     await reconnectDrive(app, AUTO_BACKUP_DEBOUNCE_MS);

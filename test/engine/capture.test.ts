@@ -163,6 +163,8 @@ describe('the speed probe', () => {
     expect(writeFile.mock.calls.map(([source]) => source)).toEqual([
       { kind: 'filler', byteCount: 64e6 },
     ]);
+    // Leaving the screen rewrites the index, through a temporary file of its own.
+    await app.engine.capture.files.storeAndIndex();
     expect(app.listDriveFiles('.portside/tmp')).toEqual([]);
   });
 

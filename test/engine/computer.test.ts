@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { rmSync, writeFileSync } from 'node:fs';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { PIN, startTestComputer } from '../network/companion-fixture';
+import { getNotBackedUpCount } from './restore-helpers';
 import {
   MONTH_DIRECTORY,
   runAfterNextCall,
@@ -13,9 +14,9 @@ import {
 const COPY_PATH = `${MONTH_DIRECTORY}/IMG_0001.JPG`;
 
 /** Pairs by a typed address, with discovery blocked. */
-async function startPairedEngine(files: TestFiles = { 'IMG_0001.JPG': 'photo' }) {
+async function startPairedEngine(files: TestFiles = { 'IMG_0001.JPG': 'photo' }, options = {}) {
   const computer = await startTestComputer({ logError() {} });
-  const app = await startTestEngine(files);
+  const app = await startTestEngine(files, options);
   const { computers } = app.engine;
   app.controls.discovery.setAccess('denied');
   const { challenge } = await computers.startPairing(computer.getAddress());
@@ -49,6 +50,13 @@ it('sends a file again that the computer had acknowledged and then lost', async 
   rmSync(computer.getPath(COPY_PATH));
   expect((await send()).session.itemsDone).toBe(1);
   expect(computer.readFile(COPY_PATH).toString()).toBe('photo');
+});
+
+it('stops counting a copy that the computer has lost, at the next connection', async () => {
+  const { app, computer, send } = await startPairedEngine(undefined, { isAutomated: true });
+  await send();
+  await app.restart(() => rmSync(computer.getPath(COPY_PATH)));
+  await expect.poll(() => getNotBackedUpCount(app), { timeout: 30_000 }).toBe(1);
 });
 
 it('replaces a corrupted copy on the computer before the original goes', async () => {

@@ -37,7 +37,8 @@ export function createCatalog(libraryDirectory: string, stateDirectory: string) 
     if (isDeleted) return null;
     const files = (importedFiles ?? libraryFiles ?? index.findFiles(assetId) ?? []).map((file) => {
       const filePath = join(importedFiles ? stateDirectory : libraryDirectory, file.path);
-      const { size, mtimeMs } = statSync(filePath);
+      // A name that is not UTF-8 cannot be opened from its string. Its read then fails that asset alone.
+      const { size = 0, mtimeMs = 0 } = statSync(filePath, { throwIfNoEntry: false }) ?? {};
       return { ...file, filePath, byteSize: size, modifiedAt: Math.round(mtimeMs) };
     });
     const [primary] = files;

@@ -1,4 +1,4 @@
-import { readdirSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, statSync } from 'node:fs';
 import { join, posix } from 'node:path';
 import { groupFiles, type LibraryFile } from './group-files';
 
@@ -50,5 +50,6 @@ export function createDirectoryIndex(rootDirectory: string) {
 }
 
 function isLinkToFile(path: string): boolean {
-  return statSync(path, { throwIfNoEntry: false })?.isFile() ?? false;
+  // `existsSync` is false for a broken link and for a loop of links.
+  return existsSync(path) && statSync(path).isFile();
 }
