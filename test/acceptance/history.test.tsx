@@ -107,7 +107,7 @@ test('deleting a failed record from its detail keeps the deduction for the failu
   await pressButton('Delete');
   await findHeading('No transfers yet');
   await openTab('Dashboard');
-  expect(await screen.findByText('The last backup had problems')).toBeOnTheScreen();
+  expect(await screen.findByText('Last backup or check had problems')).toBeOnTheScreen();
 });
 
 test('an unfinished session cannot be deleted, and lists its items once it ends', async () => {

@@ -1,8 +1,9 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { type Engine, PortsideError } from '@portside/core';
+import type { Engine } from '@portside/core';
 import {
   backUpLibrary,
+  failListing,
   press,
   repeatLibrary,
   type Scenario,
@@ -41,7 +42,7 @@ export const workToDo: Scenario = {
   library: { photoCount: 40, videoByteSizes: [4.2e9, 1.9e9, 760e6] },
   phone: { drive: { reservedBytes: 140e9 } },
   setUp: ({ runEngine }) => runEngine((engine) => backUpSome(engine, 24)),
-  steps: [waitForText('Some items have no backup')],
+  steps: [waitForText('Some items have no backup'), waitUntilMeasured],
 };
 
 export const everyReason: Scenario = {
@@ -55,7 +56,7 @@ export const everyReason: Scenario = {
       for (const [id, record] of records.listEntries()) records.set(id, { ...record, copiedAt });
       engine.backups.status.setState({ lastBackupAt: copiedAt, hasLastBackupFailed: true });
     }),
-  steps: [waitForText('The last backup had problems')],
+  steps: [waitForText('Last backup or check had problems')],
 };
 
 export const allBackedUp: Scenario = {
@@ -135,10 +136,7 @@ export const accessLimited: Scenario = {
 };
 
 export const listingFailed: Scenario = {
-  setUp: ({ services }) => {
-    services.photoLibrary.listAssets = () =>
-      Promise.reject(new PortsideError('unknown', 'injected listing failure'));
-  },
+  setUp: ({ services }) => failListing(services),
   steps: [waitForText('Your library couldn’t be read')],
 };
 

@@ -1,6 +1,7 @@
 import { createFakeLifecycle } from '../../fakes/device-state';
 import {
   backUpLibrary,
+  failListing,
   press,
   repeatLibrary,
   type Scenario,
@@ -116,10 +117,10 @@ export const pausedBackground: Scenario = {
   },
 };
 
-export const stopped = interruptCopy(({ controls, holds }) => {
-  controls.drive.configure({ isReadOnly: true });
-  holds.release();
-}, 'Backup stopped');
+export const stopped: Scenario = {
+  setUp: ({ services }) => failListing(services),
+  steps: [offload, waitForText('Backup stopped')],
+};
 
 export const confirmCancel = interruptCopy(press('Cancel'), 'Cancel this transfer?');
 

@@ -1,4 +1,5 @@
 import { radii, sizes, type Tone } from '@portside/theme';
+import { useMemo, useState } from 'react';
 import { Animated, View } from 'react-native';
 import { useTransitionValue } from './motion';
 import { clampFraction, getProgressAccessibility } from './progress';
@@ -14,11 +15,22 @@ interface ProgressBarProps {
 export function ProgressBar({ label, fraction, tone = 'blue' }: ProgressBarProps) {
   const styles = useStyles();
   const backgroundColor = useTheme().tones[tone].graphic;
-  const progress = useTransitionValue(clampFraction(fraction), { useNativeDriver: false });
-  const width = progress.interpolate({ inputRange: [0, 1], outputRange: ['0%', '100%'] });
+  const [trackWidth, setTrackWidth] = useState(0);
+  const progress = useTransitionValue(clampFraction(fraction));
+  // A transform runs on the native driver, and leaves the JavaScript thread to the transfer.
+  const translateX = useMemo(
+    () => progress.interpolate({ inputRange: [0, 1], outputRange: [-trackWidth, 0] }),
+    [progress, trackWidth],
+  );
   return (
-    <View {...getProgressAccessibility(label, fraction)} style={styles.track}>
-      <Animated.View style={[styles.fill, { width, backgroundColor }]} />
+    <View
+      {...getProgressAccessibility(label, fraction)}
+      onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
+      style={styles.track}
+    >
+      <Animated.View
+        style={[styles.fill, { width: trackWidth, backgroundColor, transform: [{ translateX }] }]}
+      />
     </View>
   );
 }

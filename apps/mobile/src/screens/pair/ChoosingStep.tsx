@@ -112,6 +112,6 @@ export function ChoosingStep({
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: spacing.xs },
+  introduction: { gap: spacing.xs, paddingHorizontal: spacing.xxl },
   illustration: { height: sizes.illustration },
 });
