@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { DriveVolume } from '../devices/drive-volume';
 import { PortsideError } from '../model/errors';
 import { parseJson } from '../support/json';
@@ -14,9 +15,11 @@ const LOG_FILENAME = /^\d{1,12}\.jsonl$/;
 const ROTATION_LENGTH = 1_000_000;
 const MAX_LOG_FILE_BYTES = 64_000_000;
 
+const lineSchema = z.compile(manifestEntrySchema);
+
 /** Undefined for a line that is torn, corrupted or invalid. */
 function parseLine(line: string): ManifestEntry | undefined {
-  return line === '' ? undefined : manifestEntrySchema.safeParse(parseJson(line)).data;
+  return line === '' ? undefined : lineSchema.safeParse(parseJson(line)).data;
 }
 
 /** The append-only files of `.portside/manifest/`, for one connection. */

@@ -1,6 +1,7 @@
 import { findAbsentPaths } from '../archive/volume-files';
 import type { BackupTarget } from '../devices/backup-target';
-import type { BackupRecords } from '../storage/backup-records';
+import { listRecordedFiles, type BackupRecords } from '../storage/backup-records';
+import { filterSliced, forEachSliced } from '../support/scheduling';
 
 /** People empty a drive or a directory by hand, so copies that are gone stop counting as backups. */
 export async function checkRecordedFiles(
@@ -9,16 +10,20 @@ export async function checkRecordedFiles(
   target: BackupTarget,
 ): Promise<void> {
   const records = await allRecords.loadTarget(targetId);
-  const entries = [...records.listEntries()].filter(([, record]) => record.verified);
-  const absentPaths = await findAbsentPaths(
-    entries.flatMap(([, record]) => record.resources),
-    (directory) => target.listFiles(directory),
+  const verifiedRecords = await filterSliced(records.listValues(), (record) => record.verified);
+  const absentPaths = await findAbsentPaths(listRecordedFiles(verifiedRecords), (directory) =>
+    target.listFiles(directory),
   );
   if (absentPaths.size === 0) return;
-  const assetIds = entries
-    // A session may have stored the asset again since its directory was listed.
-    .filter(([assetId, record]) => records.get(assetId) === record)
-    .filter(([, record]) => record.resources.some(({ path }) => absentPaths.has(path)))
-    .map(([assetId]) => assetId);
+  const damagedRecords = new Set(
+    await filterSliced(verifiedRecords, (record) =>
+      record.resources.some(({ path }) => absentPaths.has(path)),
+    ),
+  );
+  const assetIds: string[] = [];
+  // A session may have stored an asset again since its directory was listed, in a new record.
+  await forEachSliced(records.listEntries(), ([assetId, record]) => {
+    if (damagedRecords.has(record)) assetIds.push(assetId);
+  });
   await allRecords.markUnverified(targetId, assetIds);
 }

@@ -2,7 +2,7 @@ import { LOOKUP_BATCH_SIZE } from '../library/library-scanner';
 import { isCloudOnly, type AssetSummary, type MediaItem } from '../model/media';
 import type { SessionTask } from '../session/session-job';
 import { splitIntoChunks } from '../support/collections';
-import { forEachSliced } from '../support/scheduling';
+import { filterSliced, forEachSliced, sortSliced } from '../support/scheduling';
 import { requireTarget } from '../targets/target-handle';
 import type { BackupRun } from './backup-run';
 import { planFullBackupFiles } from './full-backup-files';
@@ -22,10 +22,12 @@ async function listRequestedAssets({
   const assets = await parts.library.listAssets();
   if (request.assetIds) {
     const assetIds = new Set(request.assetIds);
-    return assets.filter((asset) => assetIds.has(asset.assetId));
+    return filterSliced(assets, (asset) => assetIds.has(asset.assetId));
   }
   if (request.kind !== 'full') return assets;
-  return assets.filter((asset) => (asset.mediaType === 'video' ? scope.videos : scope.photos));
+  return filterSliced(assets, (asset) =>
+    asset.mediaType === 'video' ? scope.videos : scope.photos,
+  );
 }
 
 /** Counts what is skipped, and returns the rest. */
@@ -37,7 +39,10 @@ async function planAssets(run: BackupRun): Promise<AssetSummary[]> {
       if (run.isDeletionRequested(asset)) run.requestedAssetIds.add(asset.assetId);
     });
   }
-  const unverifiedAssets = assets.filter((asset) => !run.deletionCandidates.has(asset.assetId));
+  const unverifiedAssets = await filterSliced(
+    assets,
+    (asset) => !run.deletionCandidates.has(asset.assetId),
+  );
   const needsReadBack = (asset: AssetSummary) =>
     request.kind !== 'auto' && run.requestedAssetIds.has(asset.assetId);
 
@@ -104,12 +109,13 @@ async function addFittingTasks(
     plannedTasks.push({ task: run.createAssetTask(item), createdAt: item.createdAt, fileSizes });
   });
 
-  const { fitting, shortfall } = checkSpace(plannedTasks, capacity);
+  const { fitting, shortfall } = await checkSpace(plannedTasks, capacity);
   if (shortfall) await control.confirmPartialCopy(shortfall);
   control.addCounts({ itemsLeftOut: plannedTasks.length - fitting.length });
   const tasks = fitting.map(({ task }) => task);
-  if (control.takesSmallestFirst) tasks.sort((left, right) => left.byteSize - right.byteSize);
-  control.addTasks(tasks);
+  control.addTasks(
+    control.takesSmallestFirst ? await sortSliced(tasks, ({ byteSize }) => byteSize) : tasks,
+  );
 }
 
 /** Scan, plan, check the space, and copy. */

@@ -1,7 +1,8 @@
 import { findAbsentPaths } from '../archive/volume-files';
 import type { BackupTarget } from '../devices/backup-target';
 import type { AssetSummary } from '../model/media';
-import { isRecordCurrent, type TargetRecords } from '../storage/backup-records';
+import type { BackupRecord } from '../model/records';
+import { isRecordCurrent, listRecordedFiles, type TargetRecords } from '../storage/backup-records';
 import { forEachSliced } from '../support/scheduling';
 
 export interface BackupPlan {
@@ -19,12 +20,12 @@ export async function planBackup(
   needsReadBack: (asset: AssetSummary) => boolean,
 ): Promise<BackupPlan> {
   const { target, records } = destination;
-  const recordedFiles: { path: string; byteSize: number }[] = [];
+  const currentRecords: BackupRecord[] = [];
   await forEachSliced(assets, (asset) => {
     const record = records.get(asset.assetId);
-    if (record && isRecordCurrent(record, asset)) recordedFiles.push(...record.resources);
+    if (record && isRecordCurrent(record, asset)) currentRecords.push(record);
   });
-  const absentPaths = await findAbsentPaths(recordedFiles, (directory) =>
+  const absentPaths = await findAbsentPaths(listRecordedFiles(currentRecords), (directory) =>
     target.listFiles(directory),
   );
 

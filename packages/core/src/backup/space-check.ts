@@ -1,5 +1,6 @@
 import type { TargetCapacity } from '../devices/backup-target';
 import type { SpaceShortfall } from '../session/session-job';
+import { forEachSliced, sortSliced } from '../support/scheduling';
 
 /** Kept free on the target, beyond the bytes to copy. */
 export const SPACE_MARGIN_BYTES = 100_000_000;
@@ -33,25 +34,25 @@ export function hasRoomForLibrary(
 }
 
 /** When not everything fits, `fitting` holds what does, oldest first. */
-export function checkSpace<Request extends SpaceRequest>(
+export async function checkSpace<Request extends SpaceRequest>(
   requests: readonly Request[],
   capacity: TargetCapacity,
-): { fitting: readonly Request[]; shortfall: SpaceShortfall | null } {
-  const totalBytes = requests.reduce(
-    (total, request) => total + computeRequiredBytes(request, capacity),
-    0,
-  );
+): Promise<{ fitting: readonly Request[]; shortfall: SpaceShortfall | null }> {
+  let totalBytes = 0;
+  await forEachSliced(requests, (request) => {
+    totalBytes += computeRequiredBytes(request, capacity);
+  });
   const availableBytes = Math.max(0, capacity.freeBytes - SPACE_MARGIN_BYTES);
   if (totalBytes <= availableBytes) return { fitting: requests, shortfall: null };
 
   const fitting: Request[] = [];
   let fittingBytes = 0;
-  for (const request of [...requests].sort((left, right) => left.createdAt - right.createdAt)) {
+  await forEachSliced(await sortSliced(requests, ({ createdAt }) => createdAt), (request) => {
     const requiredBytes = computeRequiredBytes(request, capacity);
-    if (fittingBytes + requiredBytes > availableBytes) continue;
+    if (fittingBytes + requiredBytes > availableBytes) return;
     fitting.push(request);
     fittingBytes += requiredBytes;
-  }
+  });
   return {
     fitting,
     shortfall: {

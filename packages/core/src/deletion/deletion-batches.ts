@@ -3,7 +3,7 @@ import { addToGroup } from '../support/collections';
 
 export const MAX_ASSETS_PER_PROMPT = 5000;
 
-export function groupBurstFrames<Asset extends AssetSummary>(
+export function groupBurstFrames<Asset extends Pick<AssetSummary, 'burstId'>>(
   assets: Iterable<Asset>,
 ): Map<string, Asset[]> {
   const framesByBurstId = new Map<string, Asset[]>();

@@ -4,6 +4,7 @@ import type { BackupRun } from '../backup/backup-run';
 import type { AppLifecycle } from '../devices/phone';
 import { hasSameMetadata, sumByteSizes } from '../model/media';
 import type { TargetRecords } from '../storage/backup-records';
+import { filterSliced } from '../support/scheduling';
 import { requireTarget } from '../targets/target-handle';
 import {
   deleteVerifiedAssets,
@@ -41,7 +42,7 @@ async function renewStaleCopies(run: BackupRun, records: TargetRecords): Promise
   const copies = [...run.deletionCandidates.values()];
   const assets = await control.runStep(() => queryAssets(parts.services.photoLibrary, copies));
   const target = await control.runStep(async () => requireTarget(handle));
-  const staleCopies = copies.filter((copy) => {
+  const staleCopies = await filterSliced(copies, (copy) => {
     const asset = assets.get(copy.assetId);
     if (!asset) return false;
     return !isReadBackValid(copy, target, records) || !hasSameMetadata(asset, copy.metadata);

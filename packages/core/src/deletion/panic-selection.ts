@@ -1,14 +1,17 @@
 import type { LibraryScanner } from '../library/library-scanner';
-import { createMediaItem, isCloudOnly, type MediaItem } from '../model/media';
-import { forEachSliced } from '../support/scheduling';
+import { decodeResources } from '../library/resource-cache';
+import { getPrimaryFilename, type MediaItem } from '../model/media';
+import { forEachSliced, sortSliced } from '../support/scheduling';
 import { groupBurstFrames } from './deletion-batches';
 
 export const PANIC_TARGET_GB = { min: 1, max: 20, default: 5 } as const;
 
+export type PanicItem = Omit<MediaItem, 'resources' | 'modifiedAt' | 'isDeletable'>;
+
 /** What Panic Mode may take, in the order in which it takes it. */
 export interface PanicCandidates {
   /** Largest first. The other frames of a burst follow its largest one. */
-  items: MediaItem[];
+  items: PanicItem[];
   /** `cumulativeBytes[index]` is the size of `items[0]` to `items[index]`. */
   cumulativeBytes: number[];
   /** Assets whose size the scan has yet to learn. */
@@ -28,26 +31,28 @@ export async function rankPanicCandidates(
   includesFavorites: boolean,
 ): Promise<PanicCandidates> {
   const { assets, access } = library.store.getState();
-  const getResources = await library.loadResourceLookup();
-  const eligibleItems: MediaItem[] = [];
+  const getCacheEntry = await library.loadResourceLookup();
+  const eligibleItems: PanicItem[] = [];
   let unmeasuredCount = 0;
   await forEachSliced(assets ?? [], (asset) => {
-    const resources = getResources(asset);
-    if (!resources) unmeasuredCount += 1;
-    if (!resources || isCloudOnly(resources) || !asset.isDeletable) return;
-    if (includesFavorites || !asset.isFavorite)
-      eligibleItems.push(createMediaItem(asset, resources));
+    const cached = getCacheEntry(asset);
+    if (!cached) unmeasuredCount += 1;
+    const { assetId, mediaType, createdAt, isFavorite, isDeletable, burstId } = asset;
+    if (!cached || cached.isCloudOnly || !isDeletable || (isFavorite && !includesFavorites)) return;
+    const { byteSize } = cached;
+    const filename = getPrimaryFilename(decodeResources(cached) ?? []);
+    eligibleItems.push({ assetId, mediaType, createdAt, isFavorite, burstId, filename, byteSize });
   });
-  eligibleItems.sort((left, right) => right.byteSize - left.byteSize);
+  const rankedItems = await sortSliced(eligibleItems, (item) => -item.byteSize);
 
   const allFrames = groupBurstFrames(access === 'granted' ? (assets ?? []) : []);
-  const eligibleFrames = groupBurstFrames(eligibleItems);
+  const eligibleFrames = groupBurstFrames(rankedItems);
   const candidates: PanicCandidates = { items: [], cumulativeBytes: [], unmeasuredCount };
-  const addItem = (item: MediaItem) => {
+  const addItem = (item: PanicItem) => {
     candidates.items.push(item);
     candidates.cumulativeBytes.push((candidates.cumulativeBytes.at(-1) ?? 0) + item.byteSize);
   };
-  await forEachSliced(eligibleItems, (item) => {
+  await forEachSliced(rankedItems, (item) => {
     if (item.burstId === null) return addItem(item);
     // A burst is deleted whole or not at all.
     const frames = eligibleFrames.get(item.burstId) ?? [];

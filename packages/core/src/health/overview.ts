@@ -2,7 +2,6 @@ import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import type { BackupStatus } from '../backup/backups';
 import type { EngineParts } from '../engine/engine-parts';
-import { isCloudOnly, sumByteSizes } from '../model/media';
 import { isRecordCurrent } from '../storage/backup-records';
 import { loadPersistentStore } from '../storage/persistent-store';
 import { createBatcher } from '../support/batcher';
@@ -51,16 +50,16 @@ async function computeFigures(parts: EngineParts): Promise<OverviewFigures> {
   }
 
   const assets = parts.library.store.getState().assets ?? [];
-  const getResources = await parts.library.loadResourceLookup();
+  const getCacheEntry = await parts.library.loadResourceLookup();
   await forEachSliced(assets, (asset) => {
     if (targets.some((records) => isRecordCurrent(records.get(asset.assetId), asset))) return;
-    const resources = getResources(asset);
-    if (resources && isCloudOnly(resources)) {
+    const cached = getCacheEntry(asset);
+    if (cached?.isCloudOnly) {
       figures.cloudOnlyCount += 1;
       return;
     }
     figures.notBackedUpCount += 1;
-    if (resources) figures.notBackedUpBytes += sumByteSizes(resources);
+    if (cached) figures.notBackedUpBytes += cached.byteSize;
     else figures.unmeasuredCount += 1;
   });
   figures.assetCount = assets.length - figures.cloudOnlyCount;

@@ -1,12 +1,11 @@
 import pLimit from 'p-limit';
-import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Services } from '../devices';
 import type { PermissionStatus } from '../devices/phone';
 import { getErrorCode, PortsideError, type ErrorCode } from '../model/errors';
 import {
-  assetResourceSchema,
   createMediaItem,
+  hasSameSummary,
   isCloudOnly,
   type AssetResource,
   type AssetSummary,
@@ -17,17 +16,19 @@ import { PersistentMap } from '../storage/persistent-map';
 import { createBatcher } from '../support/batcher';
 import { splitIntoChunks } from '../support/collections';
 import { forEachSliced, getOrLoad } from '../support/scheduling';
+import {
+  cacheEntrySchema,
+  createCacheEntry,
+  decodeResources,
+  type CacheEntry,
+} from './resource-cache';
 
 const PAGE_SIZE = 2000;
 
 /** About half a second of resource lookups on a phone. */
 export const LOOKUP_BATCH_SIZE = 50;
 
-const cacheEntrySchema = z.object({
-  modifiedAt: z.number(),
-  resources: z.array(assetResourceSchema),
-});
-type ResourceCache = PersistentMap<z.infer<typeof cacheEntrySchema>>;
+type ResourceCache = PersistentMap<CacheEntry>;
 
 export interface LibraryState {
   /** Null until it has been asked for. */
@@ -62,12 +63,12 @@ export class LibraryScanner {
     this.database = database;
   }
 
-  /** Returns a function that gives an asset's cached resources, or null when they are stale. */
-  async loadResourceLookup(): Promise<(asset: AssetSummary) => AssetResource[] | null> {
+  /** Returns a function that gives an asset's cached lookup, or null when it is stale. */
+  async loadResourceLookup(): Promise<(asset: AssetSummary) => CacheEntry | null> {
     const cache = await this.loadCache();
     return (asset) => {
       const entry = cache.get(asset.assetId);
-      return entry?.modifiedAt === asset.modifiedAt ? entry.resources : null;
+      return entry?.modifiedAt === asset.modifiedAt ? entry : null;
     };
   }
 
@@ -79,7 +80,8 @@ export class LibraryScanner {
     assets: readonly AssetSummary[],
     rechecksCloudOnly = false,
   ): Promise<MediaItem[]> {
-    const getResources = await this.loadResourceLookup();
+    const getCacheEntry = await this.loadResourceLookup();
+    const getResources = (asset: AssetSummary) => decodeResources(getCacheEntry(asset));
     const needsLookup = (asset: AssetSummary) => {
       const resources = getResources(asset);
       return resources === null || (rechecksCloudOnly && isCloudOnly(resources));
@@ -99,10 +101,10 @@ export class LibraryScanner {
   /** Looks up every listed asset that is not cached. Stops when a newer listing replaces this one. */
   async lookUpAll(signal: AbortSignal): Promise<void> {
     const { assets } = this.store.getState();
-    const getResources = await this.loadResourceLookup();
+    const getCacheEntry = await this.loadResourceLookup();
     const unknownAssets: AssetSummary[] = [];
     await forEachSliced(assets ?? [], (asset) => {
-      if (getResources(asset) === null) unknownAssets.push(asset);
+      if (getCacheEntry(asset) === null) unknownAssets.push(asset);
     });
     for (const batch of splitIntoChunks(unknownAssets, LOOKUP_BATCH_SIZE)) {
       if (signal.aborted || this.store.getState().assets !== assets) return;
@@ -113,8 +115,12 @@ export class LibraryScanner {
   /** Records resources that a copy has just looked up, if they differ from the cached ones. */
   async saveResources(asset: AssetSummary, resources: AssetResource[]): Promise<void> {
     const cache = await this.loadCache();
-    const entry = { modifiedAt: asset.modifiedAt, resources };
-    if (JSON.stringify(cache.get(asset.assetId)) !== JSON.stringify(entry))
+    const entry = createCacheEntry(asset.modifiedAt, resources);
+    const cached = cache.get(asset.assetId);
+    if (
+      cached?.modifiedAt !== entry.modifiedAt ||
+      cached.encodedResources !== entry.encodedResources
+    )
       cache.set(asset.assetId, entry);
   }
 
@@ -144,7 +150,7 @@ export class LibraryScanner {
     const cache = await this.loadCache();
     assets.forEach(({ assetId, modifiedAt }, index) => {
       const resources = results[index];
-      if (resources) cache.set(assetId, { modifiedAt, resources });
+      if (resources) cache.set(assetId, createCacheEntry(modifiedAt, resources));
       else cache.delete(assetId);
     });
     this.store.setState(({ lookupRevision }) => ({ lookupRevision: lookupRevision + 1 }));
@@ -168,11 +174,20 @@ export class LibraryScanner {
   }
 
   private async listPages(): Promise<AssetSummary[]> {
+    // An unchanged asset keeps its object, so that the heap never holds two whole listings.
+    const previousAssets = new Map<string, AssetSummary>();
+    await forEachSliced(this.store.getState().assets ?? [], (asset) =>
+      previousAssets.set(asset.assetId, asset),
+    );
     const videos: AssetSummary[] = [];
     const photos: AssetSummary[] = [];
     for (let offset = 0; ; offset += PAGE_SIZE) {
       const page = await this.services.photoLibrary.listAssets(offset, PAGE_SIZE);
-      for (const asset of page) (asset.mediaType === 'video' ? videos : photos).push(asset);
+      for (const asset of page) {
+        const previous = previousAssets.get(asset.assetId);
+        const group = asset.mediaType === 'video' ? videos : photos;
+        group.push(previous && hasSameSummary(previous, asset) ? previous : asset);
+      }
       if (page.length < PAGE_SIZE) return videos.concat(photos);
     }
   }

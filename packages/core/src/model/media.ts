@@ -83,6 +83,18 @@ export interface AssetSummary {
   burstId: string | null;
 }
 
+export function hasSameSummary(left: AssetSummary, right: AssetSummary): boolean {
+  return (
+    left.assetId === right.assetId &&
+    left.mediaType === right.mediaType &&
+    left.createdAt === right.createdAt &&
+    left.modifiedAt === right.modifiedAt &&
+    left.isFavorite === right.isFavorite &&
+    left.isDeletable === right.isDeletable &&
+    left.burstId === right.burstId
+  );
+}
+
 /** What exists only in the library's database, and so has to be kept in the manifest. */
 export const assetMetadataSchema = z.object({
   mediaType: mediaTypeSchema,
@@ -97,7 +109,7 @@ export type AssetMetadata = z.infer<typeof assetMetadataSchema>;
 
 export type AssetDetails = AssetSummary & AssetMetadata;
 
-/** An asset whose resources have been looked up. Its `contentHash` is in its `BackupRecord`. */
+/** An asset whose resources have been looked up. Its `contentHash` is in the manifest. */
 export interface MediaItem extends AssetSummary {
   /** Filename of the primary resource. */
   filename: string;
@@ -118,8 +130,12 @@ export function sumByteSizes(files: readonly { byteSize: number | null }[]): num
   return files.reduce((total, file) => total + (file.byteSize ?? 0), 0);
 }
 
+export function getPrimaryFilename(resources: readonly AssetResource[]): string {
+  return sortResources(resources)[0]?.filename ?? '';
+}
+
 export function createMediaItem(asset: AssetSummary, resources: AssetResource[]): MediaItem {
-  const filename = sortResources(resources)[0]?.filename ?? '';
+  const filename = getPrimaryFilename(resources);
   return { ...asset, filename, byteSize: sumByteSizes(resources), resources };
 }
 

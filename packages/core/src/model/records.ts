@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { errorCodeSchema } from './errors';
-import { byteCountSchema, resourceTypeSchema, timestampSchema } from './media';
+import { byteCountSchema, timestampSchema } from './media';
 
 export const targetTypeSchema = z.enum(['drive', 'computer']);
 export type TargetType = z.infer<typeof targetTypeSchema>;
@@ -13,16 +13,8 @@ export const backupRecordSchema = z.object({
   /** False once a file was found missing or corrupted, until it has been copied again. */
   verified: z.boolean(),
   deletedFromPhone: z.boolean(),
-  /** The primary resource comes first. */
-  resources: z.array(
-    z.object({
-      type: resourceTypeSchema,
-      path: z.string(),
-      byteSize: z.number(),
-      contentHash: z.string(),
-      sha256: z.string(),
-    }),
-  ),
+  /** The primary resource comes first. Its `type` and `contentHash` are in the manifest only. */
+  resources: z.array(z.object({ path: z.string(), byteSize: z.number(), sha256: z.string() })),
 });
 export type BackupRecord = z.infer<typeof backupRecordSchema>;
 

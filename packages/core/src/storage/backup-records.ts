@@ -26,14 +26,18 @@ export function createBackupRecord(
     copiedAt,
     verified: true,
     deletedFromPhone: false,
-    resources: resources.map(({ type, path, byteSize, contentHash, sha256 }) => {
-      return { type, path, byteSize, contentHash, sha256 };
-    }),
+    resources: resources.map(({ path, byteSize, sha256 }) => ({ path, byteSize, sha256 })),
   };
 }
 
 export function isRecordCurrent(record: BackupRecord | undefined, asset: AssetSummary): boolean {
   return record !== undefined && record.verified && record.modifiedAt === asset.modifiedAt;
+}
+
+export function* listRecordedFiles(
+  records: Iterable<BackupRecord>,
+): Generator<BackupRecord['resources'][number]> {
+  for (const record of records) yield* record.resources;
 }
 
 /** The phone's cache of what each target's manifest says about this installation's assets. */

@@ -45,7 +45,7 @@ export class PersistentMap<Value extends object> {
     valueSchema: z.ZodType<Value>,
   ): Promise<PersistentMap<Value>> {
     const map = new PersistentMap<Value>(database, name);
-    const segmentSchema = z.array(z.tuple([z.string(), valueSchema.nullable()]));
+    const segmentSchema = z.compile(z.array(z.tuple([z.string(), valueSchema.nullable()])));
     const segmentKeys = await database.listKeys(map.keyPrefix);
     for (const segmentKey of segmentKeys) {
       for (const [key, value] of (await database.read(segmentKey, segmentSchema)) ?? []) {

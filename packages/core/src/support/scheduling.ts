@@ -1,3 +1,5 @@
+import { addToGroup } from './collections';
+
 const TIME_SLICE_MS = 12;
 const CLOCK_CHECK_INTERVAL = 64;
 
@@ -20,6 +22,32 @@ export async function forEachSliced<Item>(
       sliceStart = Date.now();
     }
   }
+}
+
+/** Like `Array.filter`, without blocking the UI. */
+export async function filterSliced<Item>(
+  items: Iterable<Item>,
+  isIncluded: (item: Item) => boolean,
+): Promise<Item[]> {
+  const includedItems: Item[] = [];
+  await forEachSliced(items, (item) => {
+    if (isIncluded(item)) includedItems.push(item);
+  });
+  return includedItems;
+}
+
+/** A stable sort by ascending key. A typed array sorts natively, with no comparator to call. */
+export async function sortSliced<Item>(
+  items: Iterable<Item>,
+  getKey: (item: Item) => number,
+): Promise<Item[]> {
+  const itemsByKey = new Map<number, Item[]>();
+  await forEachSliced(items, (item) => addToGroup(itemsByKey, getKey(item), item));
+  const sortedItems: Item[] = [];
+  await forEachSliced(new Float64Array(itemsByKey.keys()).sort(), (key) => {
+    for (const item of itemsByKey.get(key) ?? []) sortedItems.push(item);
+  });
+  return sortedItems;
 }
 
 /** Like `Promise.all`, but rejects only after every operation has settled. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { BackupResult } from '../../backup/backups';
 import type { Engine } from '../../engine/engine';
+import { forEachSliced } from '../../support/scheduling';
 import { findAssetsOnPhone, findRecordedAssets } from '../drive-records';
 
 const findingSchema = z.object({
@@ -32,9 +33,9 @@ export async function saveFileStates(
   states: ReadonlyMap<string, FileState>,
 ): Promise<void> {
   const findings: Finding[] = [];
-  for (const [path, state] of states) {
+  await forEachSliced(states, ([path, state]) => {
     if (state !== 'intact') findings.push({ path, state, foundAt: Date.now() });
-  }
+  });
   const damagedPaths = new Set(findings.map(({ path }) => path));
   const assetIds = [...(await findRecordedAssets(engine, driveId, damagedPaths)).keys()];
   await engine.records.markUnverified(driveId, assetIds);

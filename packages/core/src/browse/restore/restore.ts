@@ -100,7 +100,7 @@ export function restoreFromDrive(
 
     const { freeBytes } = await engine.services.phone.getCapacity();
     const capacity = { freeBytes, clusterBytes: PHONE_CLUSTER_BYTES, maxFileBytes: null };
-    const { fitting, shortfall } = checkSpace(plannedTasks, capacity);
+    const { fitting, shortfall } = await checkSpace(plannedTasks, capacity);
     if (shortfall) await control.confirmPartialCopy(shortfall);
     control.addCounts({ itemsLeftOut: plannedTasks.length - fitting.length });
     control.addTasks(fitting.map(({ task }) => task));
