@@ -5,7 +5,6 @@ import type { PermissionStatus } from '../devices/phone';
 import { getErrorCode, PortsideError, type ErrorCode } from '../model/errors';
 import {
   createMediaItem,
-  hasSameSummary,
   isCloudOnly,
   type AssetResource,
   type AssetSummary,
@@ -16,14 +15,13 @@ import { PersistentMap } from '../storage/persistent-map';
 import { createBatcher } from '../support/batcher';
 import { splitIntoChunks } from '../support/collections';
 import { forEachSliced, getOrLoad } from '../support/scheduling';
+import { listPages } from './list-pages';
 import {
   cacheEntrySchema,
   createCacheEntry,
   decodeResources,
   type CacheEntry,
 } from './resource-cache';
-
-const PAGE_SIZE = 2000;
 
 /** About half a second of resource lookups on a phone. */
 export const LOOKUP_BATCH_SIZE = 50;
@@ -164,31 +162,13 @@ export class LibraryScanner {
       throw new PortsideError('permissionDenied', `photo library access is ${access}`);
     }
     try {
-      const assets = await this.listPages();
+      const previousAssets = this.store.getState().assets ?? [];
+      const assets = await listPages(this.services.photoLibrary, previousAssets);
       this.store.setState({ access, assets, errorCode: null });
       return assets;
     } catch (error) {
       this.store.setState({ access, errorCode: getErrorCode(error) });
       throw error;
-    }
-  }
-
-  private async listPages(): Promise<AssetSummary[]> {
-    // An unchanged asset keeps its object, so that the heap never holds two whole listings.
-    const previousAssets = new Map<string, AssetSummary>();
-    await forEachSliced(this.store.getState().assets ?? [], (asset) =>
-      previousAssets.set(asset.assetId, asset),
-    );
-    const videos: AssetSummary[] = [];
-    const photos: AssetSummary[] = [];
-    for (let offset = 0; ; offset += PAGE_SIZE) {
-      const page = await this.services.photoLibrary.listAssets(offset, PAGE_SIZE);
-      for (const asset of page) {
-        const previous = previousAssets.get(asset.assetId);
-        const group = asset.mediaType === 'video' ? videos : photos;
-        group.push(previous && hasSameSummary(previous, asset) ? previous : asset);
-      }
-      if (page.length < PAGE_SIZE) return videos.concat(photos);
     }
   }
 }

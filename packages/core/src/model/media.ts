@@ -83,18 +83,6 @@ export interface AssetSummary {
   burstId: string | null;
 }
 
-export function hasSameSummary(left: AssetSummary, right: AssetSummary): boolean {
-  return (
-    left.assetId === right.assetId &&
-    left.mediaType === right.mediaType &&
-    left.createdAt === right.createdAt &&
-    left.modifiedAt === right.modifiedAt &&
-    left.isFavorite === right.isFavorite &&
-    left.isDeletable === right.isDeletable &&
-    left.burstId === right.burstId
-  );
-}
-
 /** What exists only in the library's database, and so has to be kept in the manifest. */
 export const assetMetadataSchema = z.object({
   mediaType: mediaTypeSchema,

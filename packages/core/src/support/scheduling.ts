@@ -3,6 +3,9 @@ import { addToGroup } from './collections';
 const TIME_SLICE_MS = 12;
 const CLOCK_CHECK_INTERVAL = 64;
 
+/** Timers that are due run back to back, so loops that have yielded share one time slice. */
+let waitingLoopCount = 0;
+
 export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
@@ -17,10 +20,12 @@ export async function forEachSliced<Item>(
   for (const item of items) {
     visit(item);
     visitCount += 1;
-    if (visitCount % CLOCK_CHECK_INTERVAL === 0 && Date.now() - sliceStart >= TIME_SLICE_MS) {
-      await yieldToEventLoop();
-      sliceStart = Date.now();
-    }
+    if (visitCount % CLOCK_CHECK_INTERVAL !== 0) continue;
+    if (Date.now() - sliceStart < TIME_SLICE_MS / (waitingLoopCount + 1)) continue;
+    waitingLoopCount += 1;
+    await yieldToEventLoop();
+    waitingLoopCount -= 1;
+    sliceStart = Date.now();
   }
 }
 
