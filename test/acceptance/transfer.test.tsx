@@ -171,6 +171,13 @@ describe('the Transfer sheet', () => {
     expect(screen.getByLabelText('Skipped: 0')).toBeOnTheScreen();
   });
 
+  it('says on the button that a retry deletes, with Delete After Transfer on', async () => {
+    const phone = await launchWithDeletion({ photoCount: 2 });
+    phone.controls.sources.setFault('IMG_0002.JPG', 'error');
+    await pressButton('Offload Now');
+    expect(await screen.findByRole('button', { name: 'Retry and Delete' })).toBeOnTheScreen();
+  });
+
   it('offers to copy what fits on a drive without enough space', async () => {
     const phone = await renderApp({ photoCount: 10, drive: { totalBytes: 100_470_000 } });
     await pressButton('Offload Now');

@@ -58,7 +58,7 @@ export const largeFigures: Scenario = {
     repeatLibrary(services, 100_000);
     holds.hold('write', 1);
   },
-  steps: [offload, waitForText(/of 100,000 items$/)],
+  steps: [offload, waitForText(/of \d+,\d{3}\+? items$/)],
 };
 
 export const pausedByUser = interruptCopy(press('Pause'), 'You paused');

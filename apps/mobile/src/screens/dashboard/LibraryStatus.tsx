@@ -61,8 +61,8 @@ export function LibraryStatus({ figures }: { figures: OverviewFigures | null }) 
 
   function describeLibrary(): StatusText {
     if (!hasAccess) return describeState('noAccess');
-    if (figures) return describeFigures(figures, isLimited);
-    return describeState(hasListingFailed ? 'unreadable' : 'scanning');
+    if (hasListingFailed) return describeState('unreadable');
+    return figures ? describeFigures(figures, isLimited) : describeState('scanning');
   }
 
   const { title, detail, size } = describeLibrary();

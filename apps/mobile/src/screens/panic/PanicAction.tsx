@@ -1,4 +1,4 @@
-import { sumByteSizes, type MediaItem } from '@portside/core';
+import { sumByteSizes, type PanicItem } from '@portside/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -23,7 +23,7 @@ interface PanicPlan {
 interface PanicActionProps {
   target: PanicTarget | null;
   /** Null while the library is being ranked. */
-  items: readonly MediaItem[] | null;
+  items: readonly PanicItem[] | null;
   onStart: () => void;
 }
 

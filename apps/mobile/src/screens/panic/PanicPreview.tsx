@@ -1,4 +1,4 @@
-import type { MediaItem, PanicCandidates, PanicSelection } from '@portside/core';
+import type { PanicCandidates, PanicItem, PanicSelection } from '@portside/core';
 import { spacing } from '@portside/theme';
 import Info from 'lucide-react-native/icons/info';
 import LoaderCircle from 'lucide-react-native/icons/loader-circle';
@@ -63,7 +63,7 @@ export function PanicPreview({ candidates, selection }: PanicPreviewProps) {
   );
 }
 
-const ItemRow = memo(function ItemRow({ item }: { item: MediaItem }) {
+const ItemRow = memo(function ItemRow({ item }: { item: PanicItem }) {
   const { t } = useTranslation('panic');
   const date = formatDate(item.createdAt);
   return (
