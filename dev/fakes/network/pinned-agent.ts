@@ -3,8 +3,15 @@ import type { Duplex } from 'node:stream';
 import { connect, type TLSSocket } from 'node:tls';
 import { PortsideError } from '@portside/core';
 
+/** Parsing the certificate again for each response would show in the benchmark. */
+const fingerprints = new WeakMap<TLSSocket, string>();
+
 export function getFingerprint(socket: TLSSocket): string {
-  return socket.getPeerCertificate().fingerprint256.replaceAll(':', '').toLowerCase();
+  const fingerprint =
+    fingerprints.get(socket) ??
+    socket.getPeerCertificate().fingerprint256.replaceAll(':', '').toLowerCase();
+  fingerprints.set(socket, fingerprint);
+  return fingerprint;
 }
 
 /** Gives a request its socket only after the certificate has matched, so nothing is sent before. */
