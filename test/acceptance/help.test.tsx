@@ -31,7 +31,7 @@ test('a search without a match leads back to every question', async () => {
 });
 
 test('a link opens its answer, which leads to related answers and to the list', async () => {
-  await openFromSettings(/^Your folder in Files/);
+  await openFromSettings(/^Your Folder in Files/);
   await findHeading('How do I back up other files?');
   await pressButton('Is the Hidden album backed up?');
   await findHeading('Is the Hidden album backed up?');
