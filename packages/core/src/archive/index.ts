@@ -1,5 +1,4 @@
 export { Archive } from './archive';
-export { getStemKey, getStemPath } from './file-names';
 export * from './layout';
 export type { Manifest, StemGroup } from './manifest';
 export * from './manifest-entry';
