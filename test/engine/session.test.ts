@@ -46,6 +46,14 @@ it('pauses, and counts each item once after Resume', async () => {
   expect(app.listDriveFiles()).toHaveLength(20);
 });
 
+it('reports an item that finishes after the pause', async () => {
+  const app = await startTestEngine(createPhotoFiles(40));
+  runAfterNextCall(app.getVolume(), 'moveFile', () => app.engine.sessions.pause());
+  void app.backUp();
+  const { session } = await waitForProgress(app.engine, ({ session }) => session.itemsDone > 0);
+  expect(session.state).toBe('paused');
+});
+
 it('leaves no temporary file after Cancel', async () => {
   const app = await startTestEngine(createPhotoFiles(20));
   const { result, release } = await startHeldBackup(app);

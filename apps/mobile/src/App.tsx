@@ -7,6 +7,7 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { FailureScreen } from './components/FailureScreen';
 import { Screen } from './components/Screen';
 import { Spinner } from './components/Spinner';
+import { ThemeContext, useSystemTheme } from './components/theme';
 import { ToastHost } from './components/ToastHost';
 import './i18n';
 import { AppNavigator } from './navigation/AppNavigator';
@@ -28,15 +29,18 @@ interface AppProps {
 export function App({ services, views }: AppProps) {
   // A background launch has no window, and `SafeAreaProvider` then renders no children.
   const startup = useEngineStartup(services);
+  const theme = useSystemTheme();
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <StatusBar barStyle="default" />
         <ServicesContext value={services}>
           <ViewsContext value={views}>
-            <ToastHost>
-              <AppContent startup={startup} />
-            </ToastHost>
+            <ThemeContext value={theme}>
+              <ToastHost>
+                <AppContent startup={startup} />
+              </ToastHost>
+            </ThemeContext>
           </ViewsContext>
         </ServicesContext>
       </SafeAreaProvider>

@@ -2,12 +2,16 @@ import { darkTheme, lightTheme, type Theme } from '@portside/theme';
 import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
-/** Overrides the system's appearance for a subtree. */
-export const ThemeContext = createContext<Theme | null>(null);
+/** `App` provides the system's appearance, and Capture and Preview override it. */
+export const ThemeContext = createContext<Theme>(lightTheme);
+
+/** For `App` alone: with one subscriber, the whole tree changes appearance in one render. */
+export function useSystemTheme(): Theme {
+  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
 
 export function useTheme(): Theme {
-  const systemTheme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
-  return useContext(ThemeContext) ?? systemTheme;
+  return useContext(ThemeContext);
 }
 
 /** Returns a hook that gives the styles for the current theme. They are built once per theme. */

@@ -1,6 +1,6 @@
 import { mediaTheme } from '@portside/theme';
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { ThemeContext } from '../components/theme';
+import { ThemeContext, useTheme } from '../components/theme';
 import { CaptureScreen } from '../screens/capture/CaptureScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { DriveScreen } from '../screens/drive/DriveScreen';
@@ -13,15 +13,18 @@ import { TabBarBackdrop } from './TabBarBackdrop';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-function renderTabBar(props: BottomTabBarProps) {
+function ThemedTabBar(props: BottomTabBarProps) {
+  const theme = useTheme();
   const isOnCapture = props.state.routes[props.state.index]?.name === 'Capture';
   return (
-    <ThemeContext value={isOnCapture ? mediaTheme : null}>
+    <ThemeContext value={isOnCapture ? mediaTheme : theme}>
       <TabBarBackdrop />
       <FloatingTabBar {...props} />
     </ThemeContext>
   );
 }
+
+const renderTabBar = (props: BottomTabBarProps) => <ThemedTabBar {...props} />;
 
 export function TabNavigator() {
   return (

@@ -64,6 +64,7 @@ export class SessionRun implements SessionControl {
   private isPlanning = true;
   private spaceDecision: { shortfall: SpaceShortfall; resolve: () => void } | null = null;
   private lastSavedAt = 0;
+  private publishedBytesDone = 0;
 
   constructor(job: SessionJob, dependencies: RunDependencies) {
     this.job = job;
@@ -95,7 +96,10 @@ export class SessionRun implements SessionControl {
     const { session } = this.tally;
     const unsubscribe = this.job.target.subscribe(() => this.gate.checkTarget());
     const progressTimer = setInterval(() => {
-      if (session.state === 'running' && this.phase === 'transferring') this.publish();
+      // Tasks that were under way still finish, or give up their progress, after a pause.
+      const isSettling = this.tally.createSnapshot().bytesDone !== this.publishedBytesDone;
+      const isMoving = session.state === 'running' || isSettling;
+      if (isMoving && this.phase === 'transferring') this.publish();
     }, PROGRESS_INTERVAL_MS);
     this.gate.checkTarget();
     this.updatePauseState();
@@ -220,6 +224,7 @@ export class SessionRun implements SessionControl {
     const progress = this.createProgress();
     if (Date.now() - this.lastSavedAt >= HISTORY_SAVE_INTERVAL_MS)
       this.saveSession(progress.session);
+    this.publishedBytesDone = progress.session.bytesDone;
     this.dependencies.onProgress(progress);
   }
 
