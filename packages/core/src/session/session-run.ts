@@ -64,7 +64,7 @@ export class SessionRun implements SessionControl {
   private isPlanning = true;
   private spaceDecision: { shortfall: SpaceShortfall; resolve: () => void } | null = null;
   private lastSavedAt = 0;
-  private publishedBytesDone = 0;
+  private publishedAttemptCount = 0;
 
   constructor(job: SessionJob, dependencies: RunDependencies) {
     this.job = job;
@@ -97,7 +97,7 @@ export class SessionRun implements SessionControl {
     const unsubscribe = this.job.target.subscribe(() => this.gate.checkTarget());
     const progressTimer = setInterval(() => {
       // Tasks that were under way still finish, or give up their progress, after a pause.
-      const isSettling = this.tally.createSnapshot().bytesDone !== this.publishedBytesDone;
+      const isSettling = this.tally.endedAttemptCount !== this.publishedAttemptCount;
       const isMoving = session.state === 'running' || isSettling;
       if (isMoving && this.phase === 'transferring') this.publish();
     }, PROGRESS_INTERVAL_MS);
@@ -224,7 +224,7 @@ export class SessionRun implements SessionControl {
     const progress = this.createProgress();
     if (Date.now() - this.lastSavedAt >= HISTORY_SAVE_INTERVAL_MS)
       this.saveSession(progress.session);
-    this.publishedBytesDone = progress.session.bytesDone;
+    this.publishedAttemptCount = this.tally.endedAttemptCount;
     this.dependencies.onProgress(progress);
   }
 

@@ -17,6 +17,8 @@ function describeTask({ id, assetId, name, byteSize }: TaskDescription): TaskDes
 export class SessionTally {
   readonly session: TransferSession;
   readonly failures: TransferItem[] = [];
+  /** Increases whenever a task finishes, fails or is interrupted. */
+  endedAttemptCount = 0;
   /** Progress of the tasks that have started to move bytes, oldest first. */
   private readonly partialByteCounts = new Map<SessionTask, number>();
   private lastStartedTask: SessionTask | null = null;
@@ -87,6 +89,7 @@ export class SessionTally {
 
   discardProgress(task: SessionTask): void {
     this.partialByteCounts.delete(task);
+    this.endedAttemptCount += 1;
   }
 
   /** Returns the item to store in History, if there is one. */
