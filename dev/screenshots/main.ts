@@ -62,7 +62,17 @@ async function captureScenarios(options: Options, temporaryDirectory: string): P
   let failedCount = 0;
   try {
     for (const [name, scenario] of scenarios) {
-      const problems = await captureScenario(name, scenario, captureOptions);
+      const problems: string[] = [];
+      for (const runSizeNames of scenario.isSizeDependent
+        ? sizeNames.map((size) => [size])
+        : [sizeNames]) {
+        problems.push(
+          ...(await captureScenario(name, scenario, {
+            ...captureOptions,
+            sizeNames: runSizeNames,
+          })),
+        );
+      }
       console.log(
         [`${problems.length === 0 ? 'ok  ' : 'FAIL'} ${name}`, ...problems].join('\n       '),
       );

@@ -33,6 +33,8 @@ export interface Scenario {
   companion?: SimulationOptions['companion'];
   /** By default onboarding is complete and auto-backup is off. */
   settings?: Partial<Settings>;
+  /** For a state that does not survive resizing: screenshots then run the steps at each size. */
+  isSizeDependent?: boolean;
   /** Runs before the app starts. */
   setUp?: (context: ScenarioContext) => unknown;
   /** Run in order after the app has started. The last one should wait for the state's text. */

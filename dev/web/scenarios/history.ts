@@ -109,6 +109,7 @@ export const sessionStates: Scenario = {
 };
 
 export const swipeToDelete: Scenario = {
+  isSizeDependent: true,
   setUp: seedMonth,
   steps: [openScreen, swipeLeft(/^Offload,/), waitForDuration(600)],
 };
