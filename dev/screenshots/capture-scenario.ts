@@ -3,9 +3,11 @@ import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import type { Browser, Page } from 'playwright-core';
 import { FRAMED_APP_PATH, PHONE_SIZES, type PhoneSizeName } from '../web/phone-sizes';
+import { COMPANION_PATH } from '../web/rpc/routes';
 import type { Scenario } from '../web/scenario-kit';
 import type { Simulator } from '../web/server/simulator';
 import { auditAppearance, auditLabels } from './audit';
+import { captureCompanion, COMPANION_VIEWPORT } from './capture-companion';
 import { watchConsole } from './console-problems';
 
 const STEPS_TIMEOUT_MS = 120_000;
@@ -97,14 +99,11 @@ export async function captureScenario(
     locale: 'en-US',
   });
   watchConsole(page, (message) => addProblems([message]));
-  try {
-    const runSteps = await simulator.launchScenario(scenario);
-    const loadPage = async () => {
-      await page.goto(options.serverUrl + FRAMED_APP_PATH);
-      await page.locator('#root *').first().waitFor({ state: 'attached' });
-      await runSteps();
-    };
-    await Promise.race([loadPage(), rejectOnFailure(page)]);
+  const companionPage =
+    scenario.companionPage &&
+    (await browser.newPage({ viewport: COMPANION_VIEWPORT, locale: 'en-US' }));
+
+  async function capturePhone(): Promise<void> {
     // The steps leave a browser's focus ring, which a phone does not draw.
     await page.addStyleTag({ content: '* { outline: none !important; }' });
     for (const sizeName of sizeNames) {
@@ -117,11 +116,29 @@ export async function captureScenario(
       }
     }
     addProblems(await auditLabels(page));
+  }
+
+  try {
+    const runSteps = await simulator.launchScenario(scenario);
+    await companionPage?.goto(options.serverUrl + COMPANION_PATH);
+    const loadPage = async () => {
+      await page.goto(options.serverUrl + FRAMED_APP_PATH);
+      await page.locator('#root *').first().waitFor({ state: 'attached' });
+      await runSteps();
+    };
+    await Promise.race([loadPage(), rejectOnFailure(page)]);
+    if (scenario.companionPage && companionPage) {
+      addProblems(
+        await captureCompanion(companionPage, scenario.companionPage, schemes, pathPrefix),
+      );
+    } else {
+      await capturePhone();
+    }
   } catch (error) {
     await writeFile(`${pathPrefix}-failed.png`, await page.screenshot());
     addProblems([`${String(error)} (see ${pathPrefix}-failed.png)`]);
   } finally {
-    await page.close();
+    await Promise.all([page.close(), companionPage?.close()]);
   }
   return [...problems].map(([message, variant]) => (variant ? `${message} (${variant})` : message));
 }

@@ -33,6 +33,8 @@ export interface Scenario {
   companion?: SimulationOptions['companion'];
   /** By default onboarding is complete and auto-backup is off. */
   settings?: Partial<Settings>;
+  /** Screenshots then show the companion's page, once it has this text, instead of the phone. */
+  companionPage?: { tabName?: string; expectedText: string };
   /** For a state that does not survive resizing: screenshots then run the steps at each size. */
   isSizeDependent?: boolean;
   /** Runs before the app starts. */
