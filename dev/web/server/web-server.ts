@@ -82,10 +82,14 @@ export async function startWebServer({
           createPanelService(simulator, directories, closeSignal),
         ),
       );
-    } else if (request.url === APP_SOCKET_PATH) {
-      if (!simulator.store.getState().simulation)
-        return socket.end('HTTP/1.1 503 Service Unavailable\r\n\r\n');
-      socketServer.handleUpgrade(request, socket, head, (appSocket) => void connectApp(appSocket));
+    } else if (request.url?.startsWith(APP_SOCKET_PATH)) {
+      socketServer.handleUpgrade(request, socket, head, (appSocket) => {
+        // A page that loaded for an earlier simulation reloads, and then connects again.
+        const { simulation, launchId } = simulator.store.getState();
+        const isCurrent = simulation && request.url === `${APP_SOCKET_PATH}/${launchId}`;
+        if (isCurrent) void connectApp(appSocket);
+        else appSocket.close(APP_RESTARTING_CLOSE_CODE);
+      });
     }
   });
 

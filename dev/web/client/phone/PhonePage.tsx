@@ -1,6 +1,7 @@
 import type { Services } from '@portside/core';
 import type { ReactNode } from 'react';
 import { App } from '../../../../apps/mobile/src/App';
+import type { PanelState } from '../../rpc/panel-api';
 import { APP_REPLACED_CLOSE_CODE, APP_RESTARTING_CLOSE_CODE } from '../../rpc/panel-api';
 import { APP_SOCKET_PATH } from '../../rpc/routes';
 import { usePanelState } from '../panel-connection';
@@ -25,18 +26,26 @@ function handleClose({ code }: CloseEvent): void {
     CLOSE_MESSAGES[code] ?? 'The development server has stopped.';
 }
 
+/** There is no state between two simulations, as while a scenario is being set up. */
+function waitForLaunchId(): Promise<number> {
+  return new Promise((resolve) => {
+    const checkState = (state: PanelState | null) => state && resolve(state.launchId);
+    usePanelState.subscribe(checkState);
+    checkState(usePanelState.getState());
+  });
+}
+
 export async function createPage(): Promise<ReactNode> {
   const isFramed = new URLSearchParams(location.search).has('framed');
   document.documentElement.classList.toggle('framed', isFramed);
 
-  let launchId = usePanelState.getState()?.launchId;
+  const launchId = await waitForLaunchId();
   usePanelState.subscribe((state) => {
-    launchId ??= state?.launchId;
     if (state && state.launchId !== launchId) location.reload();
   });
 
   const remoteServices = await connectToServer<Services>(
-    APP_SOCKET_PATH,
+    `${APP_SOCKET_PATH}/${launchId}`,
     { ...uiDriver, measureScreen },
     handleClose,
   );
