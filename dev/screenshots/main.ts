@@ -39,7 +39,7 @@ async function captureScenarios(options: Options, temporaryDirectory: string): P
   const scenarios = new Map(matches.flat());
 
   const clientDirectory = path.join(temporaryDirectory, 'client');
-  await buildClient(clientDirectory, options.textScale);
+  await buildClient(clientDirectory, { mode: 'development', textScale: options.textScale });
   const simulator = createSimulator();
   const browser = await chromium.launch(getChromiumOptions());
   const server = await startWebServer({

@@ -17,9 +17,12 @@ export const createLiveHandler: ClientHandlerFactory = async (httpServer) => {
 };
 
 /** Bundles the sources as they are now. Later edits have no effect, and no cache is shared. */
-export async function buildClient(outputDirectory: string, textScale = 1): Promise<void> {
-  // React reports its warnings in development only, and Vite takes this from the environment.
-  process.env.NODE_ENV = 'development';
+export async function buildClient(
+  outputDirectory: string,
+  { mode, textScale = 1 }: { mode: 'development' | 'production'; textScale?: number },
+): Promise<void> {
+  // Vite chooses React's build from the environment. Only the development one reports warnings.
+  process.env.NODE_ENV = mode;
   await build({
     ...createViteConfig(textScale),
     logLevel: 'silent',

@@ -68,7 +68,7 @@ export function useDriveQuery<Value>(load: Loader<Value>): DriveQuery<Value> {
   return { value, error, reload };
 }
 
-/** Shows what the names alone tell, and then what the manifest adds. */
+/** While the manifest is still loading, shows what the names alone tell. */
 export function useDirectoryListing(
   { volume, archive }: DriveConnection,
   directory: string,
@@ -77,11 +77,15 @@ export function useDirectoryListing(
   return useDriveQuery(
     useCallback<Loader<DirectoryListing>>(
       async ({ showProvisional }) => {
-        const contents = await readDirectory(volume, directory);
-        if (showProvisional) showProvisional(await createListing(contents, null));
+        let isManifestPending = true;
         // Files stay browsable on a drive whose manifest cannot be read.
-        const manifest = await archive.loadManifest().catch(logError);
-        return createListing(contents, manifest ?? null);
+        const manifest = archive
+          .loadManifest()
+          .catch(logError)
+          .finally(() => (isManifestPending = false));
+        const contents = await readDirectory(volume, directory);
+        if (isManifestPending) showProvisional?.(await createListing(contents, null));
+        return createListing(contents, (await manifest) ?? null);
       },
       [volume, archive, directory, logError],
     ),
