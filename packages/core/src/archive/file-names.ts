@@ -1,4 +1,4 @@
-import type { ResourceType } from '../model/media';
+import { isOriginalResource, type ResourceType } from '../model/media';
 import { getPathKey, splitExtension } from '../support/paths';
 
 /** Control characters, lone surrogates, and what exFAT and Windows refuse. */
@@ -10,14 +10,6 @@ const CLASH_SUFFIX = /_[1-9]\d*$/;
 
 /** Leaves room for suffixes and an extension within the 255-byte limit of a filename. */
 const MAX_STEM_BYTES = 200;
-
-const ORIGINAL_TYPES: readonly ResourceType[] = [
-  'photo',
-  'video',
-  'alternatePhoto',
-  'pairedVideo',
-  'audio',
-];
 
 function truncateStem(stem: string): string {
   const encoder = new TextEncoder();
@@ -80,6 +72,6 @@ export function getResourcePath(
     ? '.AAE'
     : sanitizeFilename(resource.filename).extension || defaultExtension;
   if (version > 1) return `${stemPath}_edited_${version}${extension}`;
-  const hasPlainName = isAdjustment || ORIGINAL_TYPES.includes(resource.type);
+  const hasPlainName = isAdjustment || isOriginalResource(resource.type);
   return `${stemPath}${hasPlainName ? '' : '_edited'}${extension}`;
 }

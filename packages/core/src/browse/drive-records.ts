@@ -1,9 +1,7 @@
 import type { Engine } from '../engine/engine';
+import { queryAssets } from '../library/query-assets';
 import { catchErrorCode } from '../model/errors';
-import { splitIntoChunks } from '../support/collections';
 import { forEachSliced } from '../support/scheduling';
-
-const QUERY_BATCH_SIZE = 500;
 
 /** The assets whose record on this drive names one of `paths`, with the paths that it names. */
 export async function findRecordedAssets(
@@ -25,11 +23,10 @@ export async function findAssetsOnPhone(
   { services }: Engine,
   assetIds: readonly string[],
 ): Promise<string[]> {
-  const presentIds: string[] = [];
-  for (const batch of splitIntoChunks(assetIds, QUERY_BATCH_SIZE)) {
-    const query = services.photoLibrary.getAssets(batch);
-    const assets = await catchErrorCode(query, 'permissionDenied', []);
-    presentIds.push(...assets.map(({ assetId }) => assetId));
-  }
-  return presentIds;
+  const query = queryAssets(
+    services.photoLibrary,
+    assetIds.map((assetId) => ({ assetId })),
+  );
+  const assets = await catchErrorCode(query, 'permissionDenied', null);
+  return [...(assets?.keys() ?? [])];
 }

@@ -1,13 +1,10 @@
 import type { VerifiedCopy } from '../backup/back-up-asset';
 import type { Services } from '../devices';
 import type { BackupTarget } from '../devices/backup-target';
-import type { PhotoLibrary } from '../devices/photo-library';
+import { queryAssets } from '../library/query-assets';
 import { hasSameMetadata, type AssetDetails, type AssetSummary } from '../model/media';
 import type { TargetRecords } from '../storage/backup-records';
-import { splitIntoChunks } from '../support/collections';
 import type { TargetHandle } from '../targets/target-handle';
-
-const QUERY_BATCH_SIZE = 500;
 
 /** Why an asset that was due for deletion is still on the phone. */
 export type KeepReason =
@@ -37,19 +34,6 @@ export type DeletionResult =
 
 export function describeKeptAsset(copy: VerifiedCopy, reason: KeepReason): KeptAsset {
   return { assetId: copy.assetId, name: copy.resources[0]?.filename ?? '', reason };
-}
-
-export async function queryAssets(
-  photoLibrary: PhotoLibrary,
-  copies: readonly VerifiedCopy[],
-): Promise<Map<string, AssetDetails>> {
-  const assets = new Map<string, AssetDetails>();
-  for (const batch of splitIntoChunks(copies, QUERY_BATCH_SIZE)) {
-    for (const asset of await photoLibrary.getAssets(batch.map((copy) => copy.assetId))) {
-      assets.set(asset.assetId, asset);
-    }
-  }
-  return assets;
 }
 
 /** False after a reconnection, and once Check Drive or a failed copy has unverified the record. */

@@ -2,6 +2,7 @@ import { hasSameFiles } from '../archive/manifest-entry';
 import type { VerifiedCopy } from '../backup/back-up-asset';
 import type { BackupRun } from '../backup/backup-run';
 import type { AppLifecycle } from '../devices/phone';
+import { queryAssets } from '../library/query-assets';
 import { hasSameMetadata, sumByteSizes } from '../model/media';
 import type { TargetRecords } from '../storage/backup-records';
 import { filterSliced } from '../support/scheduling';
@@ -10,7 +11,6 @@ import {
   deleteVerifiedAssets,
   describeKeptAsset,
   isReadBackValid,
-  queryAssets,
   type DeletionScope,
   type KeptAsset,
 } from './delete-verified-assets';
