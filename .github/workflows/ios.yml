@@ -36,3 +36,17 @@ jobs:
         run: >-
           xcodebuild build -quiet -workspace Portside.xcworkspace -scheme Portside
           -configuration Release -destination 'generic/platform=iOS' CODE_SIGNING_ALLOWED=NO
+
+  node-volume:
+    name: Companion storage on macOS
+    runs-on: macos-26
+    timeout-minutes: 20
+    steps:
+      - uses: actions/checkout@v5
+      - uses: actions/setup-node@v5
+        with:
+          node-version: 20
+          cache: npm
+      - run: npm ci
+      - run: npx vitest run packages/node-volume
+      - run: npx vitest run test/contracts/drive-volume.test.ts --testNamePattern node-volume

@@ -1,0 +1,2 @@
+// CommonJS, because `require` is lazy and synchronous under Node, Vitest and Jest alike.
+exports.loadKoffi = () => require('koffi');

@@ -1,0 +1,3 @@
+import type koffi from 'koffi';
+
+export function loadKoffi(): Pick<typeof koffi, 'load' | 'errno'>;
