@@ -11,6 +11,7 @@ import {
   pressControl,
   type TestPhone,
 } from './render-app';
+import { findHeading, launchWithSettings } from './transfer-support';
 
 /** Runs the engine without the app, so that each test opens at the Dashboard with no session. */
 async function preparePhone(phone: TestPhone): Promise<TestPhone> {
@@ -144,6 +145,24 @@ describe('the Drive tab', () => {
 
     await screen.findByRole('button', { name: 'Check Drive' });
     await waitFor(() => expect(screen.queryByText('2 files need attention')).toBeNull());
+  });
+
+  it('deletes nothing in the retry of Copy Again, with Delete After Transfer on', async () => {
+    const phone = await createBackedUpPhone(2);
+    await rm(getMediaPath(phone, 'IMG_0002.JPG'));
+    await launchWithSettings(phone, { deleteAfterTransfer: true });
+    await pressControl('tab', 'Drive');
+    await pressButton('Check Drive');
+    await pressButton('Done');
+    await pressButton('Review');
+    phone.controls.sources.setFault('IMG_0002.JPG', 'error');
+    await pressButton('Copy Again');
+    await findHeading('Backup incomplete');
+
+    phone.controls.sources.setFault('IMG_0002.JPG', null);
+    await pressButton('Retry');
+    await findHeading('Backup complete');
+    expect(phone.controls.library.listAssetIds()).toHaveLength(2);
   });
 });
 

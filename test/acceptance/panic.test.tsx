@@ -82,6 +82,33 @@ describe('Panic Mode', () => {
     expect(phone.controls.library.listAssetIds()).toEqual([]);
   });
 
+  it('deletes a favorite that the user has included', async () => {
+    const phone = await createTestPhone({ photoCount: 2 });
+    phone.controls.library.editMetadata('IMG_0002.JPG', { isFavorite: true });
+    await openPanicMode(phone);
+    await pressControl('switch', 'Include Favorites');
+    await pressButton('Free 200 KB');
+    await pressButton('Copy and Delete');
+    await findHeading('Backup complete');
+    expect(phone.controls.library.listAssetIds()).toEqual([]);
+  });
+
+  it('keeps a failed item that has become a favorite before its retry', async () => {
+    const phone = await createTestPhone({ photoCount: 2 });
+    phone.controls.sources.setFault('IMG_0002.JPG', 'error');
+    await openPanicMode(phone);
+    await pressButton('Free 200 KB');
+    await pressButton('Copy and Delete');
+    await findHeading('Backup incomplete');
+    phone.controls.sources.setFault('IMG_0002.JPG', null);
+    phone.controls.library.editMetadata('IMG_0002.JPG', { isFavorite: true });
+
+    await pressButton('Retry');
+    await pressButton('Copy and Delete');
+    await findHeading('Backup complete');
+    expect(phone.controls.library.listAssetIds()).toEqual(['IMG_0002.JPG']);
+  });
+
   it('cannot start without a drive or a computer', async () => {
     await openPanicMode(await createTestPhone({ photoCount: 2, isDriveAttached: false }));
     expect(screen.getByRole('button', { name: 'Free 200 KB' })).toBeDisabled();

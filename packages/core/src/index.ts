@@ -4,6 +4,7 @@ export { startAutomation } from './automation/automation';
 export { BATTERY_RESUME_MARGIN_PCT } from './automation/battery-watch';
 export type { BackupRequest } from './backup/backup-request';
 export type { BackupResult, BackupStatus } from './backup/backups';
+export { canRetrySession, getRetryTerms, type BackupSession } from './backup/retry-request';
 export { SOURCE_IDLE_TIMEOUT_MS } from './backup/source-gate';
 export { SPACE_MARGIN_BYTES } from './backup/space-check';
 export * from './browse';

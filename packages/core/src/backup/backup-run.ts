@@ -1,5 +1,5 @@
 import type { DeletionReport } from '../deletion/deletion-phase';
-import { isDeletionEnabled, isDeletionRequested } from '../deletion/deletion-policy';
+import { isDeletionRequested } from '../deletion/deletion-policy';
 import type { EngineParts } from '../engine/engine-parts';
 import type { AssetSummary, MediaItem } from '../model/media';
 import type { SessionControl, SessionTask } from '../session/session-job';
@@ -28,17 +28,15 @@ export class BackupRun {
     control: SessionControl,
   ) {
     this.parts = parts;
+    this.request = request;
     this.handle = handle;
     this.control = control;
-    // Turning the setting on does not make a session that is already running delete.
-    const isEnabled = isDeletionEnabled(request.deletion, parts.settings.store.getState());
-    this.request = isEnabled ? request : { ...request, deletion: 'never' };
   }
 
   isDeletionRequested(asset: AssetSummary): boolean {
     return isDeletionRequested(
       asset,
-      this.request.deletion,
+      this.request,
       this.parts.settings.store.getState(),
       Date.now(),
     );

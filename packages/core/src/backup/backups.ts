@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { runDeletionPhase, type DeletionReport } from '../deletion/deletion-phase';
-import { isDeletionEnabled } from '../deletion/deletion-policy';
+import { createDeletionLimit, isDeletionEnabled } from '../deletion/deletion-policy';
 import { PendingDeletion } from '../deletion/pending-deletion';
 import type { EngineParts } from '../engine/engine-parts';
+import type { DeletionTerms } from '../model/deletion-terms';
 import { PortsideError } from '../model/errors';
 import type { SessionJob } from '../session/session-job';
 import type { SessionProgress } from '../session/session-run';
@@ -13,6 +14,7 @@ import type { VerifiedCopy } from './back-up-asset';
 import { backupRequestSchema, type BackupRequest } from './backup-request';
 import { BackupRun } from './backup-run';
 import { runCopyPhase } from './copy-phase';
+import { loadRetryRequest, type BackupSession } from './retry-request';
 
 const statusSchema = z.object({
   /** The health score's inputs, which are kept apart from History. */
@@ -88,6 +90,15 @@ export class Backups {
     });
   }
 
+  /** Repeats what `session` left undone. It deletes no more than the original request could. */
+  async retry(session: BackupSession): Promise<BackupResult> {
+    return this.runSession(await loadRetryRequest(this.parts.history, session), {
+      isUserInitiated: true,
+      promptsForDeletion: true,
+      verifiedCopies: [],
+    });
+  }
+
   /** Asks about the assets that wait for deletion. Resolves to null when there are none. */
   async finishPendingDeletion(): Promise<BackupResult | null> {
     const work = this.pendingDeletion.getWork();
@@ -113,15 +124,34 @@ export class Backups {
   }
 
   private async runSession(request: BackupRequest, options: StartOptions): Promise<BackupResult> {
-    const { sessions, drives } = this.parts;
+    const { sessions, drives, history } = this.parts;
     const handle = this.findTarget(request.targetId);
     if (!handle) throw new PortsideError('notFound', `target ${request.targetId} is unknown`);
-    const result = sessions.start(this.createJob(request, handle, options));
-    this.status.setState({ unfinishedRequest: request });
+    const terms = this.createRepeatTerms(request);
+    const result = sessions.start({
+      ...this.createJob({ ...request, deletion: terms.deletion }, handle, options),
+      request: { terms, isWholeLibrary: request.assetIds === null },
+    });
+    this.status.setState({ unfinishedRequest: { ...request, ...terms } });
     drives.updateDrive(handle.id, { isKnown: true });
     const progress = await result;
     const { deletedAssetIds, keptAssets } = this.lastReport.getState();
+    // Only the retry of a session that stopped early needs the list.
+    if (request.assetIds && progress.session.errorCode === null)
+      await history.removeAssetIds(progress.session.id);
     return { ...progress, deletedAssetIds, keptAssets };
+  }
+
+  /** Binds `request` to the current settings, so that no later change makes it delete more. */
+  private createRepeatTerms(request: BackupRequest): DeletionTerms {
+    const { kind, deletion, includesFavorites, deletionLimit } = request;
+    const settings = this.parts.settings.store.getState();
+    if (!isDeletionEnabled(deletion, settings)) return { deletion: 'never' };
+    if (deletion === 'always') return { deletion, includesFavorites };
+    return {
+      deletion,
+      deletionLimit: deletionLimit ?? createDeletionLimit(kind, settings, Date.now()),
+    };
   }
 
   private savePendingDeletion({ request, deletionCandidates }: BackupRun): void {
@@ -148,6 +178,8 @@ export class Backups {
       execute: async (control) => {
         run = new BackupRun(this.parts, request, handle, control);
         for (const copy of options.verifiedCopies) run.deletionCandidates.set(copy.assetId, copy);
+        if (request.assetIds)
+          await this.parts.history.saveAssetIds(control.sessionId, request.assetIds);
         await runCopyPhase(run);
         // Saved before the prompt, so that the deletion still waits after a kill.
         this.savePendingDeletion(run);

@@ -1,27 +1,56 @@
-import type { BackupRequest } from '../backup/backup-request';
-import type { AssetSummary } from '../model/media';
+import type { DeletionLimit, DeletionTerms } from '../model/deletion-terms';
+import type { AssetSummary, MediaType } from '../model/media';
+import type { BackupKind } from '../model/records';
 import type { Settings } from '../model/settings';
 
 const DAY_MS = 86_400_000;
 
 export function isDeletionEnabled(
-  deletion: BackupRequest['deletion'],
+  deletion: DeletionTerms['deletion'],
   settings: Settings,
 ): boolean {
   return deletion === 'always' || (deletion === 'bySetting' && settings.deleteAfterTransfer);
 }
 
+export function createDeletionLimit(
+  kind: BackupKind,
+  { keepOnPhone, fullBackupScope }: Settings,
+  requestedAt: number,
+): DeletionLimit {
+  const mediaTypes: MediaType[] = [];
+  if (kind !== 'full' || fullBackupScope.photos) mediaTypes.push('photo');
+  if (kind !== 'full' || fullBackupScope.videos) mediaTypes.push('video');
+  return { requestedAt, keepOnPhone, mediaTypes };
+}
+
+function isKeptOnPhone(
+  asset: AssetSummary,
+  { favorites, recentDayCount }: Settings['keepOnPhone'],
+  now: number,
+): boolean {
+  return (
+    (favorites && asset.isFavorite) ||
+    (recentDayCount !== null && now - asset.createdAt < recentDayCount * DAY_MS)
+  );
+}
+
+function isWithinLimit(asset: AssetSummary, limit: DeletionLimit): boolean {
+  return (
+    asset.createdAt < limit.requestedAt &&
+    limit.mediaTypes.includes(asset.mediaType) &&
+    !isKeptOnPhone(asset, limit.keepOnPhone, limit.requestedAt)
+  );
+}
+
 /** Whether the user's choices ask for `asset` to be deleted. Whether that is safe is decided apart. */
 export function isDeletionRequested(
   asset: AssetSummary,
-  deletion: BackupRequest['deletion'],
+  { deletion, includesFavorites = false, deletionLimit }: DeletionTerms,
   settings: Settings,
   now: number,
 ): boolean {
-  if (deletion !== 'bySetting') return deletion === 'always';
-  const { favorites, recentDayCount } = settings.keepOnPhone;
-  const isKept =
-    (favorites && asset.isFavorite) ||
-    (recentDayCount !== null && now - asset.createdAt < recentDayCount * DAY_MS);
-  return settings.deleteAfterTransfer && !isKept;
+  if (!isDeletionEnabled(deletion, settings)) return false;
+  if (deletion === 'always') return includesFavorites || !asset.isFavorite;
+  if (deletionLimit && !isWithinLimit(asset, deletionLimit)) return false;
+  return !isKeptOnPhone(asset, settings.keepOnPhone, now);
 }

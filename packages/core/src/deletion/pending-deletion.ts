@@ -42,11 +42,16 @@ export class PendingDeletion {
   }
 
   /** Joins assets that wait on the same terms, and replaces any others: those stay on the phone. */
-  add({ kind, targetId, deletion }: BackupRequest, copies: readonly VerifiedCopy[]): void {
+  add(
+    { kind, targetId, deletion, includesFavorites = false }: BackupRequest,
+    copies: readonly VerifiedCopy[],
+  ): void {
     if (copies.length === 0) return;
     const { pending } = this.store.getState();
     const hasSameTerms =
-      pending?.request.targetId === targetId && pending.request.deletion === deletion;
+      pending?.request.targetId === targetId &&
+      pending.request.deletion === deletion &&
+      (pending.request.includesFavorites ?? false) === includesFavorites;
     if (!hasSameTerms) this.copies.clear();
     const byteSizes = new Map(hasSameTerms ? pending.assets : []);
     for (const copy of copies) {
@@ -58,6 +63,7 @@ export class PendingDeletion {
       kind: kind === 'auto' || kind === 'full' ? 'offload' : kind,
       targetId,
       deletion,
+      includesFavorites,
     } as const;
     this.store.setState({ pending: { request, assets: [...byteSizes] } });
   }

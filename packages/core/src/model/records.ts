@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { deletionTermsSchema } from './deletion-terms';
 import { errorCodeSchema } from './errors';
 import { byteCountSchema, timestampSchema } from './media';
 
@@ -91,6 +92,8 @@ export const transferSessionSchema = z.object({
   bytesCopied: z.number(),
   bytesFreed: z.number(),
   notes: z.array(z.enum(['contactsDenied', 'editsNotRestored'])),
+  /** What a retry of a backup repeats. A list of `assetIds` can be long, so History keeps it apart. */
+  request: z.object({ terms: deletionTermsSchema, isWholeLibrary: z.boolean() }).optional(),
 });
 export type TransferSession = z.infer<typeof transferSessionSchema>;
 

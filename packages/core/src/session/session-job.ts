@@ -55,6 +55,8 @@ export interface SessionControl {
 export interface SessionJob {
   kind: SessionKind;
   target: TargetHandle;
+  /** Stored with the session. */
+  request?: TransferSession['request'];
   /** An automatic session that finds nothing to do leaves no summary and no History entry. */
   isUserInitiated: boolean;
   execute(control: SessionControl): Promise<void>;

@@ -23,7 +23,7 @@ export class SessionTally {
   private readonly partialByteCounts = new Map<SessionTask, number>();
   private lastStartedTask: SessionTask | null = null;
 
-  constructor({ kind, target }: SessionJob) {
+  constructor({ kind, target, request }: SessionJob) {
     this.session = {
       id: createUuid(),
       kind,
@@ -47,6 +47,7 @@ export class SessionTally {
       bytesCopied: 0,
       bytesFreed: 0,
       notes: [],
+      request,
     };
   }
 

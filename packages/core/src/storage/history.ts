@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
   isSessionUnfinished,
@@ -11,6 +12,10 @@ import { PersistentMap } from './persistent-map';
 
 function getItemsName(sessionId: string): string {
   return `items/${sessionId}`;
+}
+
+function getAssetIdsKey(sessionId: string): string {
+  return `assetIds/${sessionId}`;
 }
 
 /** Sessions and their items. Nothing else is derived from it, so deleting from it is harmless. */
@@ -56,11 +61,26 @@ export class History {
     return (await PersistentMap.load(this.database, name, transferItemSchema)).listValues();
   }
 
+  /** For a session whose request names its assets. */
+  async saveAssetIds(sessionId: string, assetIds: readonly string[]): Promise<void> {
+    await this.database.write(getAssetIdsKey(sessionId), assetIds);
+  }
+
+  /** Null when none are saved. */
+  loadAssetIds(sessionId: string): Promise<string[] | null> {
+    return this.database.read(getAssetIdsKey(sessionId), z.array(z.string()));
+  }
+
+  async removeAssetIds(sessionId: string): Promise<void> {
+    await this.database.remove([getAssetIdsKey(sessionId)]);
+  }
+
   async deleteSession(sessionId: string): Promise<void> {
     this.sessions.delete(sessionId);
     this.store.setState({ sessions: this.listSessions() });
     await this.sessions.flush();
     await PersistentMap.remove(this.database, getItemsName(sessionId));
+    await this.removeAssetIds(sessionId);
   }
 
   private listSessions(): TransferSession[] {

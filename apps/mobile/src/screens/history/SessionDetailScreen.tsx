@@ -1,4 +1,4 @@
-import { isSessionUnfinished, type TransferSession } from '@portside/core';
+import { canRetrySession, isSessionUnfinished, type TransferSession } from '@portside/core';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { formatDateTime } from '../../i18n/formatters';
 import type { RouteProps } from '../../navigation/routes';
 import { useEngine } from '../../stores/contexts';
 import { useAction } from '../../stores/use-action';
-import { canRetrySession, RetryButton } from '../transfer/RetryButton';
+import { RetryButton } from '../transfer/RetryButton';
 import { describeSession } from './describe-session';
 import { SessionItemList } from './SessionItemList';
 

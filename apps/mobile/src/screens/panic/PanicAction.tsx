@@ -18,24 +18,26 @@ export interface PanicTarget {
 interface PanicPlan {
   target: PanicTarget;
   assetIds: string[];
+  includesFavorites: boolean;
 }
 
 interface PanicActionProps {
   target: PanicTarget | null;
   /** Null while the library is being ranked. */
   items: readonly PanicItem[] | null;
+  includesFavorites: boolean;
   onStart: () => void;
 }
 
 /** Panic Mode's button, which opens its warning. */
-export function PanicAction({ target, items, onStart }: PanicActionProps) {
+export function PanicAction({ target, items, includesFavorites, onStart }: PanicActionProps) {
   const { t } = useTranslation('panic');
   const { backups } = useEngine();
   const busyReason = useBusyReason();
   const [plan, setPlan] = useState<PanicPlan | null>(null);
-  const start = useAction(({ target, assetIds }: PanicPlan) => {
+  const start = useAction(({ target, ...selection }: PanicPlan) => {
     onStart();
-    return backups.start({ kind: 'panic', targetId: target.id, assetIds, deletion: 'always' });
+    return backups.start({ kind: 'panic', targetId: target.id, deletion: 'always', ...selection });
   });
 
   function findDisabledReason(): string | undefined {
@@ -45,7 +47,8 @@ export function PanicAction({ target, items, onStart }: PanicActionProps) {
   }
 
   function openWarning() {
-    if (target && items) setPlan({ target, assetIds: items.map((item) => item.assetId) });
+    if (target && items)
+      setPlan({ target, assetIds: items.map((item) => item.assetId), includesFavorites });
   }
 
   const disabledReason = findDisabledReason();

@@ -51,7 +51,14 @@ export function PanicSheet({ onClose }: { onClose: () => void }) {
         freeBytes === undefined ? undefined : t('freeSpace', { size: formatBytes(freeBytes) })
       }
       onClose={onClose}
-      footer={<PanicAction target={target} items={items} onStart={onClose} />}
+      footer={
+        <PanicAction
+          target={target}
+          items={items}
+          includesFavorites={includesFavorites}
+          onStart={onClose}
+        />
+      }
     >
       {!target && <Banner icon={Usb} title={t('noTarget.title')} message={t('noTarget.message')} />}
       <View>

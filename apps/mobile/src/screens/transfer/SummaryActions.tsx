@@ -1,9 +1,9 @@
-import type { TransferSession } from '@portside/core';
+import { canRetrySession, type TransferSession } from '@portside/core';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
 import { useEngine } from '../../stores/contexts';
-import { canRetrySession, RetryButton } from './RetryButton';
+import { RetryButton } from './RetryButton';
 
 export function SummaryActions({ session }: { session: TransferSession }) {
   const { t } = useTranslation();
