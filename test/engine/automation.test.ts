@@ -79,6 +79,87 @@ describe('auto-backup', () => {
     await reconnectDrive(app, AUTO_BACKUP_DEBOUNCE_MS);
     expect(app.engine.sessions.isBusy).toBe(false);
   });
+
+  it('does not follow a session that was using the same drive when it was reconnected', async () => {
+    const { app, start } = await startKnownDriveEngine();
+    writeTestFiles(app.directories.libraryDirectory, createPhotoFiles(4));
+    const { result, release } = await startHeldBackup(app);
+    await reconnectDrive(app, 0);
+    release();
+    await result;
+    app.engine.sessions.dismissSummary();
+    await vi.advanceTimersByTimeAsync(AUTO_BACKUP_DEBOUNCE_MS);
+    expect(start).toHaveBeenCalledOnce();
+  });
+
+  describe('for a drive that is plugged in during a session on another target', () => {
+    /** Returns a function that ends the session after adding `counts` to it. */
+    function startComputerSession({ engine }: TestEngine) {
+      let finishJob;
+      const countsPromise = new Promise((resolve) => (finishJob = resolve));
+      const connection = { isConnected: async () => true };
+      const result = engine.sessions.start({
+        kind: 'mac',
+        target: {
+          id: 'computer',
+          type: 'computer',
+          name: 'Studio',
+          getTarget: () => connection,
+          refresh: async () => {},
+          subscribe: () => () => {},
+        },
+        isUserInitiated: true,
+        execute: async (control) => control.addCounts(await countsPromise),
+        finish: async () => {},
+        onEnd() {},
+      });
+      return async (counts = {}) => {
+        finishJob(counts);
+        await result;
+        await vi.advanceTimersByTimeAsync(AUTO_BACKUP_DEBOUNCE_MS);
+      };
+    }
+    async function startBusyEngine() {
+      const { app, start } = await startKnownDriveEngine();
+      const endSession = startComputerSession(app);
+      await reconnectDrive(app, AUTO_BACKUP_DEBOUNCE_MS);
+      return { app, start, endSession };
+    }
+
+    it('starts once when that session ends', async () => {
+      const { start, endSession } = await startBusyEngine();
+      await endSession();
+      expect(start).toHaveBeenCalledWith(expect.objectContaining({ kind: 'auto' }));
+      await start.mock.results[0].value;
+      await vi.advanceTimersByTimeAsync(AUTO_BACKUP_DEBOUNCE_MS);
+      expect(start).toHaveBeenCalledOnce();
+    });
+
+    it('starts also when that session began during the debounce time', async () => {
+      const { app, start } = await startKnownDriveEngine();
+      await reconnectDrive(app, AUTO_BACKUP_DEBOUNCE_MS - 1);
+      await startComputerSession(app)();
+      expect(start).toHaveBeenCalledOnce();
+    });
+
+    it('waits until a summary that reports a deletion is dismissed', async () => {
+      const { app, start, endSession } = await startBusyEngine();
+      await endSession({ itemsDeleted: 1 });
+      expect(start).not.toHaveBeenCalled();
+      app.engine.sessions.dismissSummary();
+      await vi.advanceTimersByTimeAsync(AUTO_BACKUP_DEBOUNCE_MS);
+      expect(start).toHaveBeenCalledOnce();
+    });
+
+    it('starts on the return to the app when that session ended in the background', async () => {
+      const { app, start, endSession } = await startBusyEngine();
+      app.controls.lifecycle.setState('background');
+      await endSession();
+      app.controls.lifecycle.setState('active');
+      await vi.advanceTimersByTimeAsync(AUTO_BACKUP_DEBOUNCE_MS);
+      expect(start).toHaveBeenCalledOnce();
+    });
+  });
 });
 
 describe('a low battery', () => {

@@ -1,8 +1,15 @@
 import type { Unsubscribe } from '../devices/io';
 import type { Engine } from '../engine/engine';
 import { hasPhotoAccess } from '../library/library-scanner';
+import type { SessionProgress } from '../session/session-run';
 
 export const AUTO_BACKUP_DEBOUNCE_MS = 3000;
+
+/** True when the summary may have a next step for the user: Retry, or emptying Recently Deleted. */
+function needsAttention(progress: SessionProgress | null): boolean {
+  if (!progress) return false;
+  return progress.session.state !== 'completed' || progress.session.itemsDeleted > 0;
+}
 
 /**
  * Backs up to a known drive that has stayed connected for the debounce time, and repeats a session
@@ -12,15 +19,18 @@ export function watchForAutoBackup(engine: Engine): Unsubscribe {
   const { services, drives, computers, sessions, settings, backups } = engine;
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
   let wasInBackground = services.lifecycle.getState() === 'background';
+  /** True from a drive's connection until it is considered for a backup, or a session uses it. */
+  let isDriveWaiting = false;
 
   async function startBackup(): Promise<void> {
     const access = await services.permissions.getStatus('photos');
     if (!hasPhotoAccess(access) || services.lifecycle.getState() === 'background') return;
     if (await backups.resumeInterrupted()) return;
+    if (sessions.isBusy) return;
+    isDriveWaiting = false;
     const driveId = drives.store.getState().connection?.driveId;
     const drive = driveId === undefined ? undefined : drives.savedDrives.getState()[driveId];
-    if (!drive?.isKnown || !settings.store.getState().autoBackupOnConnect || sessions.isBusy)
-      return;
+    if (!drive?.isKnown || !settings.store.getState().autoBackupOnConnect) return;
     await backups.start({
       kind: 'auto',
       targetId: drive.id,
@@ -39,16 +49,22 @@ export function watchForAutoBackup(engine: Engine): Unsubscribe {
     );
   }
 
+  function scheduleWaitingBackup(): void {
+    if (isDriveWaiting && !needsAttention(sessions.store.getState().progress)) restartDebounce();
+  }
+
   const subscriptions = [
     drives.store.subscribe(({ connection }, previous) => {
       if (connection === previous.connection) return;
+      isDriveWaiting = connection !== null;
       if (connection) return restartDebounce();
       clearTimeout(debounceTimer);
       // A session that nobody asked for, and that has not begun to copy, must not block all others.
       const { progress } = sessions.store.getState();
       const hasNotBegun =
         progress?.phase === 'preparing' || progress?.phase === 'awaitingSpaceDecision';
-      if (hasNotBegun && progress.session.kind === 'auto') void sessions.cancel();
+      if (hasNotBegun && progress.session.kind === 'auto' && !progress.isUserInitiated)
+        void sessions.cancel();
     }),
     computers.store.subscribe(({ target }, previous) => {
       if (target && !previous.target && backups.status.getState().unfinishedRequest)
@@ -60,11 +76,17 @@ export function watchForAutoBackup(engine: Engine): Unsubscribe {
       const { progress } = sessions.store.getState();
       const hasSummary =
         progress && (progress.isUserInitiated || progress.session.itemsDeleted > 0);
-      if (state === 'active' && wasInBackground && !hasSummary) restartDebounce();
+      if (state === 'active' && wasInBackground) {
+        if (hasSummary) scheduleWaitingBackup();
+        else restartDebounce();
+      }
       wasInBackground = state === 'background';
     }),
-    sessions.store.subscribe(() => {
+    sessions.store.subscribe(({ progress }) => {
+      if (progress?.session.targetId === drives.store.getState().connection?.driveId)
+        isDriveWaiting = false;
       if (sessions.isBusy) clearTimeout(debounceTimer);
+      else scheduleWaitingBackup();
     }),
   ];
   return () => {
