@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { installHolds } from '../../dev/web/scenario-kit/holds';
@@ -176,6 +176,13 @@ describe('the Transfer sheet', () => {
     phone.controls.sources.setFault('IMG_0002.JPG', 'error');
     await pressButton('Offload Now');
     expect(await screen.findByRole('button', { name: 'Retry and Delete' })).toBeOnTheScreen();
+  });
+
+  it('says that a file named Media is in the way', async () => {
+    const phone = await renderApp({ photoCount: 1 });
+    await writeFile(join(phone.driveDirectory, 'Media'), 'user file');
+    await pressButton('Offload Now');
+    expect(await screen.findByText(/A file named “Media”/)).toBeOnTheScreen();
   });
 
   it('offers to copy what fits on a drive without enough space', async () => {

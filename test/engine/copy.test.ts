@@ -248,3 +248,16 @@ describe('an original that is only in iCloud', () => {
     expect(app.listPhoneAssetIds()).toEqual(['IMG_0001.JPG']);
   });
 });
+
+it.each(['Media', 'media'])(
+  'stops with its own error code when the root of the drive has a file named %s',
+  async (filename) => {
+    const app = await startTestEngine(createPhotoFiles(2), DELETING);
+    writeFileSync(app.getDrivePath(filename), 'user file');
+    expect((await app.backUp()).session).toMatchObject({
+      errorCode: 'mediaDirectoryBlocked',
+      itemsDeleted: 0,
+    });
+    expect(app.readDriveFile(filename)).toBe('user file');
+  },
+);

@@ -19,6 +19,7 @@ export const errorCodeSchema = z.enum([
   'driveRemoved',
   'notExternalDrive',
   'formatTooNew',
+  'mediaDirectoryBlocked',
   'verificationFailed',
   'copyMissing',
   'copyCorrupted',
