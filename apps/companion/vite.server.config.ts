@@ -1,7 +1,7 @@
 import { pathToFileURL } from 'node:url';
 import { defineConfig, type Plugin } from 'vite';
 
-/** The CommonJS files of `node-volume` start worker threads from their own directory. */
+/** The CommonJS files of `node-volume` load other files from their own directory. */
 const externalizeCommonJs: Plugin = {
   name: 'externalize-commonjs',
   enforce: 'pre',

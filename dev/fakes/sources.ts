@@ -1,11 +1,11 @@
 import { join } from 'node:path';
 import { PortsideError, type FileSource, type SourceReader } from '@portside/core';
 import {
-  getSystemErrorCode,
-  openFileReader,
+  openReader,
   openTextReader,
-  streamBytes,
+  runStreamTask,
   type ByteReader,
+  type ByteSource,
 } from '@portside/node-volume';
 import { sleep } from './sleep';
 
@@ -14,11 +14,12 @@ export type SourceFault = 'error' | 'truncate' | 'stall';
 
 export type ResourceSource = Extract<FileSource, { kind: 'resource' }>;
 
+/** A reader starts at `offset`. A file is the caller's to open there. */
 export type OpenPhoneSource = (
   source: FileSource,
   signal: AbortSignal | undefined,
   offset?: number,
-) => Promise<ByteReader>;
+) => ByteSource;
 
 /** Opens the bytes behind a `FileSource`, for the drive, the transport and the `SourceReader`. */
 export function createFakeSources(
@@ -28,27 +29,21 @@ export function createFakeSources(
   const faults = new Map<string, SourceFault>();
   let openCount = 0;
 
-  const openSource: OpenPhoneSource = async (source, signal, offset) => {
+  const openSource: OpenPhoneSource = (source, signal, offset) => {
     if (source.kind === 'text') return openTextReader(source.text, offset);
     if (source.kind === 'filler') return openFillerReader(source.byteCount - (offset ?? 0));
     const isResource = source.kind === 'resource';
     const filePath = isResource ? locateResource(source) : join(documentsDirectory, source.path);
-    const reader = await openFileReader(filePath, offset).catch(throwSourceError);
     const fault = faults.get(isResource ? source.resourceId : source.path);
-    const read = (buffer: Uint8Array) => reader.read(buffer).catch(throwSourceError);
     openCount += 1;
-    return { read: fault ? injectFault(read, fault, signal) : read, close: reader.close };
+    if (!fault) return { filePath };
+    const { read, close } = openReader({ filePath }, offset);
+    return { read: injectFault(read, fault, signal), close };
   };
 
   const sourceReader: SourceReader = {
-    async hashSource(source, options) {
-      const reader = await openSource(source, options?.signal);
-      try {
-        return await streamBytes(reader, options);
-      } finally {
-        await reader.close();
-      }
-    },
+    hashSource: async (source, options) =>
+      runStreamTask({ kind: 'hash', source: openSource(source, options?.signal) }, options),
   };
 
   const controls = {
@@ -74,11 +69,6 @@ function openFillerReader(byteCount: number): ByteReader {
     },
     async close() {},
   };
-}
-
-function throwSourceError(error: unknown): never {
-  const code = getSystemErrorCode(error) === 'ENOENT' ? 'sourceMissing' : 'sourceUnreadable';
-  throw new PortsideError(code, String(error), { cause: error });
 }
 
 function injectFault(

@@ -195,6 +195,15 @@ export function describeDriveVolume(implementation: VolumeImplementation, filesy
       expect(fs.readdirSync(documentsDirectory)).toEqual(['source']);
     });
 
+    it.runIf(filesystem.hasSymbolicLinks)('refuses a directory that became a link', async () => {
+      await volume.createDirectory('a');
+      await writeText('a/first', 'text');
+      await volume.flush('a/first');
+      await fs.promises.rm(join(rootDirectory, 'a'), { recursive: true });
+      await fs.promises.symlink(documentsDirectory, join(rootDirectory, 'a'));
+      await expectCode(writeText('a/second', 'text'), 'invalidPath');
+    });
+
     it('reports its space', async () => {
       const info = await volume.getInfo();
       expect(info.freeBytes).toBeGreaterThan(0);

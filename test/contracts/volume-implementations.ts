@@ -1,6 +1,6 @@
 import { dirname, join } from 'node:path';
 import { createFakePhone, type DriveSettings } from '@portside/dev/fakes';
-import { createNodeVolume, openFileReader } from '@portside/node-volume';
+import { createNodeVolume } from '@portside/node-volume';
 import type { VolumeImplementation } from './drive-volume';
 
 const nodeVolume: VolumeImplementation = {
@@ -8,8 +8,9 @@ const nodeVolume: VolumeImplementation = {
   openVolume: async ({ rootDirectory, documentsDirectory }) =>
     createNodeVolume({
       rootDirectory,
-      openSource: (source) =>
-        openFileReader(join(documentsDirectory, source.kind === 'document' ? source.path : '')),
+      openSource: (source) => ({
+        filePath: join(documentsDirectory, source.kind === 'document' ? source.path : ''),
+      }),
     }),
 };
 

@@ -11,7 +11,7 @@ import type { MemoryPhone } from './memory-phone';
 const PIN = '246810';
 
 function createTransport(phone: MemoryPhone) {
-  return createFakeTransport(async (source, _signal, offset = 0) => {
+  return createFakeTransport((source, _signal, offset = 0) => {
     const bytes = phone.readSource(source);
     async function read(buffer: Uint8Array) {
       const byteCount = bytes.copy(buffer, 0, offset);

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { PortsideError } from '@portside/core';
 import { toPortsideError } from '@portside/node-volume';
 import { sleep } from '../sleep';
@@ -9,12 +10,33 @@ export type Mount = ReturnType<typeof createMount>;
 
 /** The time from one plug to the next removal. Every operation on the drive runs through it. */
 export function createMount(directory: string, settings: DriveSettings) {
-  const operations = new Set<AbortController>();
-  let isRemoved = false;
+  const removal = new AbortController();
+  setMaxListeners(0, removal.signal);
 
   function assertAttached() {
     // iOS has no error for a removed drive, so the app has to work that out from an I/O error.
-    if (isRemoved) throw new PortsideError('ioError', `device is not attached: ${directory}`);
+    if (removal.signal.aborted)
+      throw new PortsideError('ioError', `device is not attached: ${directory}`);
+  }
+
+  async function runWhileAttached<Result>(
+    access: 'read' | 'write',
+    operation: (signal: AbortSignal) => Promise<Result>,
+    signal: AbortSignal,
+  ): Promise<Result> {
+    try {
+      await sleep(settings.latencyMs, signal);
+      assertAttached();
+      if (access === 'write' && settings.isReadOnly) {
+        throw new PortsideError('readOnly', `drive is read-only: ${directory}`);
+      }
+      const result = await operation(signal);
+      assertAttached();
+      return result;
+    } catch (error) {
+      assertAttached();
+      throw toPortsideError(error);
+    }
   }
 
   /** `operation`'s signal aborts when `signal` does, and when the drive is removed. */
@@ -23,26 +45,17 @@ export function createMount(directory: string, settings: DriveSettings) {
     operation: (signal: AbortSignal) => Promise<Result>,
     signal?: AbortSignal,
   ): Promise<Result> {
+    if (!signal) return runWhileAttached(access, operation, removal.signal);
     const controller = new AbortController();
     const abort = () => controller.abort();
-    if (signal?.aborted) abort();
-    signal?.addEventListener('abort', abort);
-    operations.add(controller);
+    if (signal.aborted) abort();
+    signal.addEventListener('abort', abort);
+    removal.signal.addEventListener('abort', abort);
     try {
-      await sleep(settings.latencyMs, controller.signal);
-      assertAttached();
-      if (access === 'write' && settings.isReadOnly) {
-        throw new PortsideError('readOnly', `drive is read-only: ${directory}`);
-      }
-      const result = await operation(controller.signal);
-      assertAttached();
-      return result;
-    } catch (error) {
-      assertAttached();
-      throw toPortsideError(error);
+      return await runWhileAttached(access, operation, controller.signal);
     } finally {
-      operations.delete(controller);
-      signal?.removeEventListener('abort', abort);
+      signal.removeEventListener('abort', abort);
+      removal.signal.removeEventListener('abort', abort);
     }
   }
 
@@ -52,9 +65,6 @@ export function createMount(directory: string, settings: DriveSettings) {
     space: createSpaceAccount(directory, settings),
     throttle: createThrottle(settings),
     runOperation,
-    remove() {
-      isRemoved = true;
-      for (const controller of operations) controller.abort();
-    },
+    remove: () => removal.abort(),
   };
 }

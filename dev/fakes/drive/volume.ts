@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { PortsideError, type MountedVolume, type StreamOptions } from '@portside/core';
-import { createNodeVolume, type ByteReader } from '@portside/node-volume';
+import { createNodeVolume, openReader, type ByteReader } from '@portside/node-volume';
 import type { OpenPhoneSource } from '../sources';
 import { matchCase } from './match-case';
 import type { Mount } from './mount';
@@ -14,9 +14,14 @@ export function createFakeVolume(
   openSource: OpenPhoneSource,
 ): MountedVolume {
   const { directory, settings, space, throttle } = mount;
+  const isThrottled = () => settings.bytesPerSecond !== null || settings.holdAfterBytes !== null;
+  const hasSizeLimit = () => settings.totalBytes !== null || settings.maxFileBytes !== null;
   const base = createNodeVolume({
     rootDirectory: directory,
-    openSource: async (source, signal) => limitWrites(await openSource(source, signal), signal),
+    openSource(source, signal) {
+      const bytes = openSource(source, signal);
+      return isThrottled() || hasSizeLimit() ? limitWrites(openReader(bytes), signal) : bytes;
+    },
   });
   let isClosed = false;
 
@@ -57,8 +62,7 @@ export function createFakeVolume(
   }
 
   async function hashFile(path: string, options: StreamOptions) {
-    if (settings.bytesPerSecond === null && settings.holdAfterBytes === null)
-      return base.hashFile(path, options);
+    if (!isThrottled()) return base.hashFile(path, options);
     const [digest] = await Promise.all([
       base.hashFile(path, { signal: options.signal }),
       paceRead(path, options),

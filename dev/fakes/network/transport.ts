@@ -1,5 +1,5 @@
 import { PortsideError, type PinnedRequest, type PinnedTransport } from '@portside/core';
-import { assertNotAborted, openTextReader } from '@portside/node-volume';
+import { assertNotAborted, openReader, openTextReader } from '@portside/node-volume';
 import type { OpenPhoneSource } from '../sources';
 import { PinnedAgent } from './pinned-agent';
 import { sendRequest } from './send-request';
@@ -53,7 +53,10 @@ export function createFakeTransport(openSource: OpenPhoneSource) {
     const isText = typeof content === 'string';
     const body = isText
       ? { reader: openTextReader(content), byteCount: Buffer.byteLength(content) }
-      : { ...content, reader: await openSource(content.source, signal, content.offset) };
+      : {
+          ...content,
+          reader: openReader(openSource(content.source, signal, content.offset), content.offset),
+        };
     try {
       if (signal.aborted) throw new Error('request is aborted');
       const agent = getAgent(request.certificateFingerprint);

@@ -17,6 +17,8 @@ export type { HealthReason, HealthScore } from './health/health-score';
 export { getHealthScore, getLastBackupAt, type OverviewFigures } from './health/overview';
 export * from './history';
 export { hasPhotoAccess, type LibraryState } from './library/library-scanner';
+export * from './model/content-hash';
+export { errorCodeSchema } from './model/error-codes';
 export * from './model/errors';
 export * from './model/media';
 export * from './model/records';

@@ -3,7 +3,7 @@
 import { closeSync, fdatasync, fsync, read, write, writeSync } from 'node:fs';
 import { promisify } from 'node:util';
 
-/** Below this, copying or hashing a chunk takes less time than passing it to a thread. */
+/** Below this, copying a chunk takes less time than passing it to a thread. */
 export const MIN_THREADED_CHUNK_BYTES = 262_144;
 
 const readInThread = promisify(read);

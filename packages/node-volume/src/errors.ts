@@ -1,4 +1,4 @@
-import { PortsideError, type ErrorCode } from '@portside/core';
+import { PortsideError, type ErrorCode } from '@portside/core/errors';
 
 const ERROR_CODES_BY_ERRNO: Record<string, ErrorCode> = {
   ENOENT: 'notFound',
@@ -38,6 +38,6 @@ export async function catchMissing<Result>(
   }
 }
 
-export function assertNotAborted(signal: AbortSignal | undefined): void {
+export function assertNotAborted(signal: { readonly aborted: boolean } | undefined): void {
   if (signal?.aborted) throw new PortsideError('cancelled', 'signal is aborted');
 }

@@ -1,6 +1,11 @@
-export { openFileReader, openTextReader, type ByteReader, type OpenSource } from './byte-reader';
-export { createDigester, type Digester } from './digester';
 export { assertNotAborted, getSystemErrorCode, toPortsideError } from './errors';
 export { createNodeVolume, type NodeVolumeOptions } from './node-volume';
-export { streamBytes } from './stream-bytes';
+export {
+  openReader,
+  openTextReader,
+  type ByteReader,
+  type ByteSource,
+} from './streams/byte-reader';
+export { createDigester } from './streams/digester';
+export { runStreamTask } from './workers/worker-pool';
 export { writeStream } from './write-stream';

@@ -1,6 +1,6 @@
-import { lstatSync, statSync } from 'node:fs';
+import { lstatSync, statSync, type Stats } from 'node:fs';
 import { join } from 'node:path';
-import { PortsideError } from '@portside/core';
+import { getDirectoryPath, PortsideError } from '@portside/core';
 
 /**
  * `entry` is for creating, renaming and removing, which never follow the last name. Not looking
@@ -11,26 +11,39 @@ export type PathAccess = 'content' | 'entry';
 /** On Windows a backslash is a second separator, and a colon names a drive or a data stream. */
 const FORBIDDEN_CHARACTERS = process.platform === 'win32' ? /[\0\\:]/ : /\0/;
 
+/** Returns undefined for a missing entry. */
+function statNonLink(absolutePath: string): Stats | undefined {
+  const stats = lstatSync(absolutePath, { throwIfNoEntry: false });
+  if (!stats?.isSymbolicLink()) return stats;
+  throw new PortsideError('invalidPath', `path contains a symbolic link: ${absolutePath}`);
+}
+
 /**
- * Returns the absolute form of `path`. Throws when it could leave the root, by `..` or by any
- * symbolic link, or when the root no longer exists. It is synchronous because a cached `lstat`
- * takes a fraction of the time of a trip through the thread pool.
+ * Returns a function that gives the absolute form of a path, and throws when that could leave the
+ * root, by `..` or by any symbolic link, or when the root no longer exists. It is synchronous because
+ * a cached `lstat` takes a fraction of the time of a trip through the thread pool.
  */
-export function resolvePath(rootDirectory: string, path: string, access: PathAccess): string {
-  const names = path.split('/');
-  if (path.startsWith('/') || names.includes('..') || FORBIDDEN_CHARACTERS.test(path)) {
-    throw new PortsideError('invalidPath', `path is not relative to the root: ${path}`);
+export function createPathResolver(rootDirectory: string) {
+  /** Concurrent calls share their parents, so each is checked once in a turn of the event loop. */
+  const checkedDirectories = new Set<string>();
+
+  function checkDirectory(path: string): void {
+    if (checkedDirectories.has(path)) return;
+    if (path !== '') checkDirectory(getDirectoryPath(path));
+    // The root itself may be a link.
+    const stats = path === '' ? statSync(rootDirectory) : statNonLink(join(rootDirectory, path));
+    if (!stats) return;
+    if (checkedDirectories.size === 0) setImmediate(() => checkedDirectories.clear());
+    checkedDirectories.add(path);
   }
-  if (access === 'entry') names.pop();
-  let parentPath = rootDirectory;
-  for (const name of names.filter((name) => name !== '' && name !== '.')) {
-    const stats = lstatSync(join(parentPath, name), { throwIfNoEntry: false });
-    if (!stats) break;
-    if (stats.isSymbolicLink()) {
-      throw new PortsideError('invalidPath', `path contains a symbolic link: ${path}`);
+
+  return (path: string, access: PathAccess): string => {
+    if (path.startsWith('/') || path.split('/').includes('..') || FORBIDDEN_CHARACTERS.test(path)) {
+      throw new PortsideError('invalidPath', `path is not relative to the root: ${path}`);
     }
-    parentPath = join(parentPath, name);
-  }
-  if (parentPath === rootDirectory) statSync(rootDirectory);
-  return join(rootDirectory, path);
+    checkDirectory(getDirectoryPath(path));
+    const absolutePath = join(rootDirectory, path);
+    if (access === 'content' && path !== '') statNonLink(absolutePath);
+    return absolutePath;
+  };
 }

@@ -2,7 +2,7 @@ import { constants, createWriteStream, openSync } from 'node:fs';
 import type { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { withDescriptor } from './descriptors';
-import { withWriteback } from './writeback';
+import { withWriteback } from './streams/writeback';
 
 /** TLS delivers 16 KB at a time. Chunks that queue behind a write are written in one call. */
 const WRITE_BUFFER_BYTES = 1024 * 1024;

@@ -5,9 +5,6 @@ export const timestampSchema = z.number().min(-8.64e15).max(8.64e15);
 export const byteCountSchema = z.int().nonnegative();
 export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
 
-/** Length of the prefix that `contentHash` covers. */
-export const CONTENT_HASH_PREFIX_BYTES = 1_048_576;
-
 export const fileDigestSchema = z.object({
   byteSize: byteCountSchema,
   /** SHA-256 of the first `CONTENT_HASH_PREFIX_BYTES`, followed by `byteSize` in decimal ASCII. */

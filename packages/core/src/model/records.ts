@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { deletionTermsSchema } from './deletion-terms';
-import { errorCodeSchema } from './errors';
+import { errorCodeSchema } from './error-codes';
 import { byteCountSchema, timestampSchema } from './media';
 
 export const targetTypeSchema = z.enum(['drive', 'computer']);

@@ -1,4 +1,4 @@
-import { flushDescriptorData } from './descriptors';
+import { flushDescriptorData } from '../descriptors';
 
 const WRITEBACK_INTERVAL_BYTES = 32 * 1_048_576;
 

@@ -1,5 +1,5 @@
 import { constants, openSync } from 'node:fs';
-import { getSystemErrorCode } from './errors';
+import { getSystemErrorCode } from '../errors';
 import { openUncachedOnMacOs } from './open-uncached-macos';
 
 /** libuv's flag for `FILE_FLAG_NO_BUFFERING` on Windows. Node accepts it but does not export it. */

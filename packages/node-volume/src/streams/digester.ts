@@ -1,14 +1,21 @@
-// JavaScript, because worker threads load this file with no TypeScript loader.
-const { createHash } = require('node:crypto');
+import { createHash, type Hash } from 'node:crypto';
+import type { FileDigest } from '@portside/core';
+import { CONTENT_HASH_PREFIX_BYTES } from '@portside/core/content-hash';
+
+export interface Digester {
+  update(chunk: Uint8Array): void;
+  /** Returns the digest of the bytes so far. More chunks may follow. */
+  getDigest(): FileDigest;
+}
 
 /** Hashes each byte once: `contentHash` continues from the hash state at the end of the prefix. */
-exports.createHashState = (prefixBytes) => {
+export function createDigester(): Digester {
   const hash = createHash('sha256');
-  let prefixHash;
+  let prefixHash: Hash | undefined;
   let byteSize = 0;
   return {
     update(chunk) {
-      const remainingPrefixBytes = prefixBytes - byteSize;
+      const remainingPrefixBytes = CONTENT_HASH_PREFIX_BYTES - byteSize;
       byteSize += chunk.length;
       if (prefixHash || chunk.length <= remainingPrefixBytes) {
         hash.update(chunk);
@@ -23,4 +30,4 @@ exports.createHashState = (prefixBytes) => {
       sha256: hash.copy().digest('hex'),
     }),
   };
-};
+}
