@@ -16,9 +16,7 @@ const program = new Command('dev:cli')
   .addCommand(createVerifyCommand())
   .addCommand(createListCommand());
 
-try {
-  await program.parseAsync();
-} catch (error) {
+program.parseAsync().catch((error: unknown) => {
   printDiagnostic('error', error);
   process.exitCode = 1;
-}
+});
