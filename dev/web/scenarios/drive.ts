@@ -123,7 +123,7 @@ export const confirmRestore: Scenario = {
 
 const offloaded: Scenario = {
   library: BROWSING_LIBRARY,
-  setUp: (context) => backUpIntoOneMonth(context, { deletion: 'always' }),
+  setUp: (context) => backUpIntoOneMonth(context, { deletion: 'always', includesFavorites: true }),
 };
 const startRestore = [OPEN_DRIVE_TAB, press('Restore All'), press('Restore')];
 

@@ -37,7 +37,7 @@ export const confirmDelete: Scenario = {
 
 export const onlyCopy: Scenario = {
   ...backedUp,
-  setUp: (context) => backUpIntoOneMonth(context, { deletion: 'always' }),
+  setUp: (context) => backUpIntoOneMonth(context, { deletion: 'always', includesFavorites: true }),
   steps: [...openItem('IMG_4042'), press('Delete from Drive'), waitForText('the only copy')],
 };
 
