@@ -13,6 +13,9 @@ export const LOCKOUT_MS = 10 * 60_000;
 /** Most items in one request to a route that takes a list. */
 export const MAX_BATCH_SIZE = 2000;
 
+/** Most assets that one request declares. */
+export const MAX_DECLARATION_BATCH_SIZE = 64;
+
 /** A route that waits for a read-back answers `checking` after this long, so it is never idle. */
 export const MAX_HOLD_MS = 2000;
 
@@ -22,6 +25,7 @@ export const ROUTES = {
   unpair: '/pair',
   status: '/status',
   assets: '/assets',
+  declareBatch: '/assets/batch',
   findDuplicates: '/assets/duplicates',
   verifyAssets: '/assets/verify',
   files: '/files',

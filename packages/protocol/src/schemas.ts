@@ -8,7 +8,12 @@ import {
   storedResourceSchema,
 } from '@portside/core';
 import { z } from 'zod';
-import { MAX_BATCH_SIZE, PIN_LENGTH, PROTOCOL_VERSION } from './constants';
+import {
+  MAX_BATCH_SIZE,
+  MAX_DECLARATION_BATCH_SIZE,
+  PIN_LENGTH,
+  PROTOCOL_VERSION,
+} from './constants';
 
 const MAX_RESOURCE_COUNT = 64;
 
@@ -86,6 +91,19 @@ export const assetStatusSchema = z.discriminatedUnion('state', [
 ]);
 export type AssetStatus = z.infer<typeof assetStatusSchema>;
 
+// These and `uploadResponseSchema` are compiled, because every asset passes through them.
+export const declareBatchRequestSchema = z.compile(
+  z.object({
+    assets: z.array(declareAssetRequestSchema).max(MAX_DECLARATION_BATCH_SIZE),
+  }),
+);
+export const declareBatchResponseSchema = z.compile(
+  z.object({
+    /** In the order of `assets`. Null for an asset that is to be declared by itself. */
+    statuses: z.array(assetStatusSchema.nullable()),
+  }),
+);
+
 export const fileParamsSchema = z.object({ hash: sha256Schema });
 export const declarationParamsSchema = declarationSchema;
 
@@ -96,7 +114,9 @@ export const acknowledgementSchema = z.object({
 });
 export type Acknowledgement = z.infer<typeof acknowledgementSchema>;
 
-export const uploadResponseSchema = acknowledgementSchema.extend({ asset: assetStatusSchema });
+export const uploadResponseSchema = z.compile(
+  acknowledgementSchema.extend({ asset: assetStatusSchema }),
+);
 export type UploadResponse = z.infer<typeof uploadResponseSchema>;
 
 export const findDuplicatesRequestSchema = z.object({

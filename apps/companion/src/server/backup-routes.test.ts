@@ -136,6 +136,7 @@ describe('refusals', () => {
     ['GET', '/status'],
     ['DELETE', '/pair'],
     ['POST', '/assets'],
+    ['POST', '/assets/batch'],
     ['GET', '/assets/1'],
     ['POST', '/assets/duplicates'],
     ['POST', '/assets/verify'],

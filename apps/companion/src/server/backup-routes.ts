@@ -1,6 +1,7 @@
 import {
   declarationParamsSchema,
   declareAssetRequestSchema,
+  declareBatchRequestSchema,
   directoryQuerySchema,
   fileParamsSchema,
   findDuplicatesRequestSchema,
@@ -43,6 +44,11 @@ export function addBackupRoutes(routes: FastifyInstance, scope: ServerScope): vo
   routes.post(ROUTES.assets, (request) =>
     receiver.declareAsset(getPhone(request), declareAssetRequestSchema.parse(request.body)),
   );
+
+  routes.post(ROUTES.declareBatch, async (request) => {
+    const { assets } = declareBatchRequestSchema.parse(request.body);
+    return { statuses: await receiver.declareBatch(getPhone(request), assets) };
+  });
 
   routes.get(`${ROUTES.assets}/:declarationId`, (request) => {
     const { declarationId } = declarationParamsSchema.parse(request.params);

@@ -75,19 +75,27 @@ async function storeUploads(scope: ReceiverScope, declaration: Declaration): Pro
   return storedAsset;
 }
 
+/** Names the bytes that are missing. Null when there are none. */
+export async function findMissingBytes(
+  scope: ReceiverScope,
+  declaration: Declaration,
+): Promise<AssetStatus | null> {
+  scope.storage.getArchive().assertWritable();
+  const ranges = await listMissingRanges(scope, declaration);
+  if (ranges.length === 0) return null;
+  await scope.uploads.assertCapacity(ranges);
+  const missing = ranges.map(({ hash, offset }) => ({ hash, offset }));
+  return { declarationId: declaration.declarationId, state: 'incomplete', missing };
+}
+
 /** Names the bytes that are missing, or stores the asset when there are none. */
 export async function evaluateDeclaration(
   scope: ReceiverScope,
   declaration: Declaration,
 ): Promise<AssetStatus> {
   const { declarationId, phone } = declaration;
-  scope.storage.getArchive().assertWritable();
-  const ranges = await listMissingRanges(scope, declaration);
-  if (ranges.length > 0) {
-    await scope.uploads.assertCapacity(ranges);
-    const missing = ranges.map(({ hash, offset }) => ({ hash, offset }));
-    return { declarationId, state: 'incomplete', missing };
-  }
+  const incompleteStatus = await findMissingBytes(scope, declaration);
+  if (incompleteStatus) return incompleteStatus;
   try {
     const storedAsset = await scope.activity.trackWork(phone, () =>
       storeUploads(scope, declaration),

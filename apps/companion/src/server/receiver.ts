@@ -10,7 +10,7 @@ import {
 import type { PhoneSummary } from '../state';
 import { parseUploadOffset, type UploadHeaders } from './content-range';
 import { createDeclaration, getUpload, type Declaration } from './declaration';
-import { evaluateDeclaration, type ReceiverScope } from './evaluate-declaration';
+import { evaluateDeclaration, findMissingBytes, type ReceiverScope } from './evaluate-declaration';
 
 const MAX_DECLARATION_COUNT = 256;
 
@@ -66,11 +66,34 @@ export function createReceiver(scope: ReceiverScope) {
     return Promise.race([evaluation, timeout]).finally(() => clearTimeout(timer));
   }
 
+  function isEvaluating(assetKey: string): boolean {
+    return [...declarations.values()].some(
+      (other) => other.assetKey === assetKey && other.evaluation !== null && !other.isFinished,
+    );
+  }
+
+  async function declareIfIncomplete(declaration: Declaration): Promise<AssetStatus | null> {
+    // An earlier declaration of this asset may be moving its complete uploads into the archive.
+    if (isEvaluating(declaration.assetKey)) return null;
+    const status = await findMissingBytes(scope, declaration);
+    if (status) addDeclaration(declaration);
+    return status;
+  }
+
   return {
     declareAsset(phone: PhoneSummary, asset: DeclareAssetRequest): Promise<AssetStatus> {
       const declaration = createDeclaration(phone, asset);
       addDeclaration(declaration);
       return waitForStatus(declaration);
+    },
+
+    /** Declares the assets that need an upload. The others get null, and are not declared. */
+    async declareBatch(phone: PhoneSummary, assets: DeclareAssetRequest[]) {
+      const results = await Promise.allSettled(
+        assets.map((asset) => declareIfIncomplete(createDeclaration(phone, asset))),
+      );
+      // Declaring a failed asset by itself reports its error.
+      return results.map((result) => (result.status === 'fulfilled' ? result.value : null));
     },
 
     getAssetStatus: (phone: PhoneSummary, declarationId: string) =>

@@ -13,6 +13,7 @@ import {
   emptyResponseSchema,
   statusResponseSchema,
 } from '../schemas';
+import { createDeclarer } from './declarer';
 import type { HttpClient } from './http-client';
 import { sendAsset } from './send-asset';
 
@@ -42,6 +43,7 @@ export async function connectComputerTarget(
     return assetIds;
   }
 
+  const declareAsset = createDeclarer(client);
   const { connectionId } = await fetchStatus();
 
   return {
@@ -78,7 +80,8 @@ export async function connectComputerTarget(
       return filterAssets(ROUTES.findDuplicates, assets);
     },
 
-    storeAsset: (request, context) => sendAsset({ client, sourceReader, context }, request),
+    storeAsset: (request, context) =>
+      sendAsset({ client, declareAsset, sourceReader, context }, request),
 
     verifyAssets: (assets) => filterAssets(ROUTES.verifyAssets, assets),
   };

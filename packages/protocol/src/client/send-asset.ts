@@ -17,6 +17,7 @@ import {
 } from '@portside/core';
 import { MAX_HOLD_MS, ROUTES } from '../constants';
 import { assetStatusSchema, type AssetStatus, type DeclaredFile } from '../schemas';
+import type { DeclareAsset } from './declarer';
 import type { HttpClient } from './http-client';
 import { uploadRange, type UploadRange } from './upload-range';
 
@@ -29,6 +30,7 @@ const RESUME_TIMEOUT_MS = 2 * MAX_HOLD_MS;
 
 interface SendScope {
   client: HttpClient;
+  declareAsset: DeclareAsset;
   sourceReader: SourceReader;
   context: CopyContext;
 }
@@ -76,7 +78,7 @@ function checkAcknowledgement(
 
 /** Has the contract of `BackupTarget.storeAsset`. A new one-file asset takes two round trips. */
 export async function sendAsset(scope: SendScope, request: AssetCopyRequest): Promise<StoredAsset> {
-  const { client, context } = scope;
+  const { client, declareAsset, context } = scope;
   const { signal } = context;
   const { assetId, month } = request;
   if (request.files.length === 0) {
@@ -84,12 +86,8 @@ export async function sendAsset(scope: SendScope, request: AssetCopyRequest): Pr
   }
   const files = await settleAll(sortResources(request.files).map((file) => hashFile(scope, file)));
 
-  async function declareAsset(): Promise<AssetStatus> {
-    const metadata = extractMetadata(request.metadata);
-    const body = { assetId, metadata, month, files: files.map(({ source, ...file }) => file) };
-    const declaration = { method: 'POST', path: ROUTES.assets, body, signal } as const;
-    return (await client.sendJson(declaration, assetStatusSchema)).value;
-  }
+  const metadata = extractMetadata(request.metadata);
+  const asset = { assetId, metadata, month, files: files.map(({ source, ...file }) => file) };
 
   async function fetchStatus({ declarationId }: AssetStatus, idleTimeoutMs?: number) {
     const path = `${ROUTES.assets}/${declarationId}`;
@@ -97,10 +95,10 @@ export async function sendAsset(scope: SendScope, request: AssetCopyRequest): Pr
       { method: 'GET', path, signal, idleTimeoutMs },
       assetStatusSchema,
     );
-    return (await catchErrorCode(query, 'notFound', null))?.value ?? declareAsset();
+    return (await catchErrorCode(query, 'notFound', null))?.value ?? declareAsset(asset, signal);
   }
 
-  let status = await declareAsset();
+  let status = await declareAsset(asset, signal);
   let stallCount = 0;
   while (status.state !== 'stored') {
     throwIfCancelled(signal);
