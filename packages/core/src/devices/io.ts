@@ -13,6 +13,6 @@ export type FileSource =
 export interface StreamOptions {
   /** Aborting rejects the operation with `cancelled`. */
   signal?: AbortSignal;
-  /** Receives the cumulative byte count, at least once a second while bytes flow. */
+  /** Receives the cumulative byte count, at least once a second or once for each 4 MiB. */
   onProgress?: (byteCount: number) => void;
 }
