@@ -25,7 +25,8 @@ function parseLine(line: string): ManifestEntry | undefined {
 /** The append-only files of `.portside/manifest/`, for one connection. */
 export class ManifestLog {
   private readonly volume: DriveVolume;
-  private readonly writtenPaths = new Set<string>();
+  /** For each file of this connection, the range of its entries' `writtenAt`. */
+  private readonly writtenRanges = new Map<string, { min: number; max: number }>();
   private openFile: { path: string; length: number } | null = null;
 
   constructor(volume: DriveVolume) {
@@ -59,12 +60,12 @@ export class ManifestLog {
     this.openFile = null;
     await this.volume.appendText(file.path, text);
     if (file.length === 0) await this.volume.flush(MANIFEST_DIRECTORY);
-    this.writtenPaths.add(file.path);
+    this.extendWrittenRange(file.path, entries);
     const length = file.length + text.length;
     if (length < ROTATION_LENGTH) this.openFile = { path: file.path, length };
   }
 
-  /** Reads this connection's files back, and returns those of `entries` that `load` would find. */
+  /** Returns those of `entries` that `load` would find in this connection's files, by reading them. */
   async findWrittenEntries<Entry extends ManifestEntry>(
     entries: readonly Entry[],
   ): Promise<Entry[]> {
@@ -72,13 +73,24 @@ export class ManifestLog {
     await forEachSliced(entries, (entry) => entriesByLine.set(JSON.stringify(entry), entry));
     const writtenEntries = new Set<Entry>();
     for (const { path } of await this.listLogFiles()) {
-      if (!this.writtenPaths.has(path)) continue;
+      const range = this.writtenRanges.get(path);
+      if (
+        !range ||
+        !entries.some(({ writtenAt }) => writtenAt >= range.min && writtenAt <= range.max)
+      )
+        continue;
       await forEachSliced(await this.readLines(path), (line) => {
         const entry = entriesByLine.get(line);
         if (entry && parseLine(line)) writtenEntries.add(entry);
       });
     }
     return [...writtenEntries];
+  }
+
+  private extendWrittenRange(path: string, entries: readonly ManifestEntry[]): void {
+    const { min, max } = this.writtenRanges.get(path) ?? { min: Infinity, max: -Infinity };
+    const times = entries.map(({ writtenAt }) => writtenAt);
+    this.writtenRanges.set(path, { min: Math.min(min, ...times), max: Math.max(max, ...times) });
   }
 
   private async readLines(path: string): Promise<string[]> {

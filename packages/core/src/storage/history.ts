@@ -8,7 +8,7 @@ import {
   type TransferSession,
 } from '../model/records';
 import type { Database } from './database';
-import { PersistentMap } from './persistent-map';
+import { PersistentMap, readChanges } from './persistent-map';
 
 function getItemsName(sessionId: string): string {
   return `items/${sessionId}`;
@@ -57,8 +57,12 @@ export class History {
 
   /** In the order in which they finished. */
   async loadItems(sessionId: string): Promise<TransferItem[]> {
-    const name = getItemsName(sessionId);
-    return (await PersistentMap.load(this.database, name, transferItemSchema)).listValues();
+    const items: TransferItem[] = [];
+    // A session logs each item once, so no map is needed to find its last value.
+    await readChanges(this.database, getItemsName(sessionId), transferItemSchema, (_id, item) => {
+      if (item) items.push(item);
+    });
+    return items;
   }
 
   /** For a session whose request names its assets. */

@@ -12,6 +12,23 @@ function getKeyPrefix(name: string): string {
   return `${name}#`;
 }
 
+/** Visits the saved changes of a `PersistentMap`, oldest first. Resolves to its segments' keys. */
+export async function readChanges<Value>(
+  database: Database,
+  name: string,
+  valueSchema: z.ZodType<Value>,
+  visit: (key: string, value: Value | null) => void,
+): Promise<string[]> {
+  const segmentSchema = z.compile(z.array(z.tuple([z.string(), valueSchema.nullable()])));
+  const segmentKeys = await database.listKeys(getKeyPrefix(name));
+  for (const segmentKey of segmentKeys) {
+    for (const [key, value] of (await database.read(segmentKey, segmentSchema)) ?? []) {
+      visit(key, value);
+    }
+  }
+  return segmentKeys;
+}
+
 /**
  * A map that is held in memory and saved as an append-only series of segments, so that the bytes
  * written for one change do not depend on the size of the map. A null value is a deletion.
@@ -45,15 +62,11 @@ export class PersistentMap<Value extends object> {
     valueSchema: z.ZodType<Value>,
   ): Promise<PersistentMap<Value>> {
     const map = new PersistentMap<Value>(database, name);
-    const segmentSchema = z.compile(z.array(z.tuple([z.string(), valueSchema.nullable()])));
-    const segmentKeys = await database.listKeys(map.keyPrefix);
-    for (const segmentKey of segmentKeys) {
-      for (const [key, value] of (await database.read(segmentKey, segmentSchema)) ?? []) {
-        if (value === null) map.values.delete(key);
-        else map.values.set(key, value);
-      }
-      map.lastSegmentIndex = Number(segmentKey.slice(map.keyPrefix.length));
-    }
+    const segmentKeys = await readChanges(database, name, valueSchema, (key, value) => {
+      if (value === null) map.values.delete(key);
+      else map.values.set(key, value);
+    });
+    map.lastSegmentIndex = Number(segmentKeys.at(-1)?.slice(map.keyPrefix.length) ?? 0);
     const minimumSegmentCount = map.size / SEGMENT_ENTRY_COUNT;
     if (segmentKeys.length > minimumSegmentCount * 2 + SPARE_SEGMENT_COUNT)
       map.compact(segmentKeys);
