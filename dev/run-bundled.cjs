@@ -22,14 +22,16 @@ async function runBundled(entryPath) {
     write: false,
     platform: 'node',
     logLevel: 'silent',
-    // Only the companion needs these, and they are large.
+    // These take longer to bundle than to load.
     external: ['bonjour-service', 'fastify', 'selfsigned'],
     plugins: [externalizeCommonJs],
   });
-  compileFunction(outputFiles[0].text, ['require', '__filename'], { filename: entryPath })(
-    require,
-    entryPath,
-  );
+  // The variables of a CommonJS module.
+  const scope = { module: {}, require, __filename: entryPath };
+  const runProgram = compileFunction(outputFiles[0].text, Object.keys(scope), {
+    filename: entryPath,
+  });
+  runProgram(...Object.values(scope));
 }
 
 // The program finds its own path and arguments where `node ENTRY_PATH` would put them.

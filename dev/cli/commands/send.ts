@@ -1,6 +1,6 @@
 import { join } from 'node:path';
-import type { Companion } from '@portside/companion';
 import type { Command } from 'commander';
+import { withCompanionThread } from '../companion-thread';
 import { withEngine } from '../harness';
 import {
   assertOutsideLibrary,
@@ -9,7 +9,6 @@ import {
   parsePath,
   type PhoneOptions,
 } from '../options';
-import { printDiagnostic } from '../output';
 import { LOOPBACK_HOST, pairWithCompanion } from '../pairing';
 import { reportSession } from '../summary';
 
@@ -18,18 +17,30 @@ interface SendOptions extends PhoneOptions {
   delete: boolean;
 }
 
-async function startLoopbackCompanion(options: SendOptions): Promise<Companion> {
+async function sendLibrary(options: SendOptions): Promise<void> {
   assertOutsideLibrary(options.companionDirectory, options.libraryDirectory);
   assertOutsideLibrary(options.stateDirectory, options.libraryDirectory);
-  const { startCompanion } = await import('@portside/companion');
-  return startCompanion({
+  const companionOptions = {
     backupDirectory: options.companionDirectory,
     configurationDirectory: join(options.stateDirectory, 'companion'),
     host: LOOPBACK_HOST,
     port: 0,
     isAdvertised: false,
-    logError: (error) => printDiagnostic('error', error),
-  });
+  };
+  await withCompanionThread(companionOptions, (companion) =>
+    withEngine(options, async (engine) => {
+      const targetId = await pairWithCompanion(engine, companion);
+      engine.settings.update({ deleteAfterTransfer: options.delete });
+      reportSession(
+        await engine.backups.start({
+          kind: 'mac',
+          targetId,
+          assetIds: null,
+          deletion: 'bySetting',
+        }),
+      );
+    }),
+  );
 }
 
 export function createSendCommand(): Command {
@@ -37,19 +48,5 @@ export function createSendCommand(): Command {
     .description('start a companion on loopback, pair with it, and send the library')
     .requiredOption('--companion-directory <directory>', 'where the companion stores', parsePath)
     .addOption(createDeleteOption())
-    .action(async (options: SendOptions) => {
-      const companion = await startLoopbackCompanion(options);
-      await withEngine(options, async (engine) => {
-        const targetId = await pairWithCompanion(engine, companion);
-        engine.settings.update({ deleteAfterTransfer: options.delete });
-        reportSession(
-          await engine.backups.start({
-            kind: 'mac',
-            targetId,
-            assetIds: null,
-            deletion: 'bySetting',
-          }),
-        );
-      }).finally(() => companion.stop());
-    });
+    .action(sendLibrary);
 }

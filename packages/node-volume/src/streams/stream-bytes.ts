@@ -16,7 +16,7 @@ export interface StreamControl extends Pick<StreamOptions, 'onProgress'> {
 export async function streamBytes(
   reader: Pick<ByteReader, 'read'>,
   { signal, onProgress }: StreamControl = {},
-  writeChunk?: (chunk: Uint8Array) => Promise<void>,
+  writeChunk: (chunk: Uint8Array) => Promise<void> = async () => undefined,
 ): Promise<FileDigest> {
   const digester = createDigester();
   const hashChunk = async (chunk: Uint8Array) => digester.update(chunk);
@@ -27,7 +27,7 @@ export async function streamBytes(
     let chunkBytes = await reader.read(buffer);
     while (chunkBytes > 0) {
       const chunk = buffer.subarray(0, chunkBytes);
-      const steps = [reader.read(nextBuffer), writeChunk?.(chunk), hashChunk(chunk)] as const;
+      const steps = [reader.read(nextBuffer), writeChunk(chunk), hashChunk(chunk)] as const;
       await Promise.allSettled(steps);
       [chunkBytes] = await Promise.all(steps);
       byteCount += chunk.length;
