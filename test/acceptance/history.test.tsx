@@ -1,6 +1,7 @@
 import { createEngine } from '@portside/core';
 import { createComputerLink } from '@portside/protocol';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createTestPhone, pressButton, pressControl, type TestPhone } from './render-app';
 import { findHeading, launchWithSettings, listMediaFiles } from './transfer-support';
 
@@ -162,4 +163,19 @@ test('among 50,000 items the failure comes first, and few rows are rendered', as
   const names = await screen.findAllByText(/^file-\d+\.txt$/);
   expect(names[0]).toHaveTextContent('file-49999.txt');
   expect(names.length).toBeLessThan(100);
+});
+
+test('reaching the end of a long session loads the rest of its items', async () => {
+  const phone = await createTestPhone();
+  await seedKilledSession(phone, 300);
+  await launchPhone(phone);
+  await openTab('History');
+  await pressButton(/^Offload, /);
+  await screen.findByText('file-0.txt');
+  const getList = () => screen.UNSAFE_getAllByType(FlashList).at(-1);
+  const getLastName = () => getList().props.data.at(-1).item.name;
+  expect(getLastName()).toBe('file-199.txt');
+
+  await fireEventAsync(getList(), 'endReached');
+  await waitFor(() => expect(getLastName()).toBe('file-298.txt'));
 });

@@ -24,7 +24,7 @@ it('saves a completed session and its items in History', async () => {
   });
   await app.restart();
   expect(app.engine.history.store.getState().sessions).toEqual([session]);
-  expect(await app.engine.history.loadItems(session.id)).toHaveLength(3);
+  expect((await app.engine.history.loadItems(session, 10)).verified).toHaveLength(3);
 });
 
 it('refuses a second session while one is unfinished', async () => {

@@ -26,7 +26,7 @@ it('opens version 1 records whole', async () => {
   expect(engine.drives.savedDrives.getState()[getDriveId()].isKnown).toBe(true);
   expect(engine.computers.pairing.getState().computer.displayName).toBe('Studio');
   expect(sessions.map(({ kind }) => kind)).toEqual(['offload', 'panic', 'full']);
-  expect(await engine.history.loadItems(sessions[2].id)).toHaveLength(4);
+  expect((await engine.history.loadItems(sessions[2], 10)).verified).toHaveLength(4);
   expect([records.size, records.get('IMG_0002.JPG').deletedFromPhone]).toEqual([2, true]);
   expect((await engine.library.loadResourceLookup())(asset)).toMatchObject({ byteSize: 11 });
   expect((await engine.library.loadItems([asset]))[0].resources).toHaveLength(2);

@@ -25,6 +25,7 @@ export * from './model/records';
 export * from './model/settings';
 export type * from './session/session-job';
 export { isSessionReportable, type SessionProgress } from './session/session-run';
+export type { SessionItems } from './storage/history';
 export * from './support/batcher';
 export * from './support/collections';
 export * from './support/json';

@@ -24,7 +24,7 @@ export async function loadRetryRequest(
 ): Promise<BackupRequest> {
   const { id, kind, targetId, errorCode } = session;
   const request = { ...getRetryTerms(session), kind, targetId };
-  const failures = (await history.loadItems(id)).filter((item) => item.state === 'failed');
+  const { failed: failures } = await history.loadItems(session, 0);
   const failedIds = failures.flatMap((item) => item.assetId ?? []);
   // Contacts, files and the rest of a stopped session have no `assetId`: a whole run finds them.
   const isListComplete = errorCode === null && failedIds.length === failures.length;

@@ -8,7 +8,7 @@ import {
   type TransferSession,
 } from '../model/records';
 import type { Database } from './database';
-import { PersistentMap, readChanges } from './persistent-map';
+import { PersistentMap, openSegments } from './persistent-map';
 
 function getItemsName(sessionId: string): string {
   return `items/${sessionId}`;
@@ -16,6 +16,13 @@ function getItemsName(sessionId: string): string {
 
 function getAssetIdsKey(sessionId: string): string {
   return `assetIds/${sessionId}`;
+}
+
+export interface SessionItems {
+  failed: TransferItem[];
+  verified: TransferItem[];
+  /** True when `verified` is not complete. */
+  hasMore: boolean;
 }
 
 /** Sessions and their items. Nothing else is derived from it, so deleting from it is harmless. */
@@ -55,13 +62,28 @@ export class History {
     return PersistentMap.create(this.database, getItemsName(sessionId));
   }
 
-  /** In the order in which they finished. */
-  async loadItems(sessionId: string): Promise<TransferItem[]> {
-    const items: TransferItem[] = [];
-    // A session logs each item once, so no map is needed to find its last value.
-    await readChanges(this.database, getItemsName(sessionId), transferItemSchema, (_id, item) => {
-      if (item) items.push(item);
-    });
+  /** Every failed item, and the first `verifiedLimit` others, in the order in which they finished. */
+  async loadItems(
+    session: Pick<TransferSession, 'id' | 'itemsFailed' | 'errorCode'>,
+    verifiedLimit: number,
+  ): Promise<SessionItems> {
+    const name = getItemsName(session.id);
+    const { segmentKeys, readSegment } = await openSegments(
+      this.database,
+      name,
+      transferItemSchema,
+    );
+    // A kill can leave the session's counts behind its items.
+    const failedCount = session.errorCode === 'interrupted' ? Infinity : session.itemsFailed;
+    const items: SessionItems = { failed: [], verified: [], hasMore: false };
+    for (const segmentKey of segmentKeys) {
+      if (items.hasMore && items.failed.length >= failedCount) break;
+      for (const [, item] of await readSegment(segmentKey)) {
+        if (item?.state === 'failed') items.failed.push(item);
+        else if (items.verified.length === verifiedLimit) items.hasMore = true;
+        else if (item) items.verified.push(item);
+      }
+    }
     return items;
   }
 

@@ -12,21 +12,17 @@ function getKeyPrefix(name: string): string {
   return `${name}#`;
 }
 
-/** Visits the saved changes of a `PersistentMap`, oldest first. Resolves to its segments' keys. */
-export async function readChanges<Value>(
+/** The saved changes of a `PersistentMap`, for reading a part of them. Segments are oldest first. */
+export async function openSegments<Value>(
   database: Database,
   name: string,
   valueSchema: z.ZodType<Value>,
-  visit: (key: string, value: Value | null) => void,
-): Promise<string[]> {
+) {
   const segmentSchema = z.compile(z.array(z.tuple([z.string(), valueSchema.nullable()])));
-  const segmentKeys = await database.listKeys(getKeyPrefix(name));
-  for (const segmentKey of segmentKeys) {
-    for (const [key, value] of (await database.read(segmentKey, segmentSchema)) ?? []) {
-      visit(key, value);
-    }
-  }
-  return segmentKeys;
+  return {
+    segmentKeys: await database.listKeys(getKeyPrefix(name)),
+    readSegment: async (key: string) => (await database.read(key, segmentSchema)) ?? [],
+  };
 }
 
 /**
@@ -62,11 +58,14 @@ export class PersistentMap<Value extends object> {
     valueSchema: z.ZodType<Value>,
   ): Promise<PersistentMap<Value>> {
     const map = new PersistentMap<Value>(database, name);
-    const segmentKeys = await readChanges(database, name, valueSchema, (key, value) => {
-      if (value === null) map.values.delete(key);
-      else map.values.set(key, value);
-    });
-    map.lastSegmentIndex = Number(segmentKeys.at(-1)?.slice(map.keyPrefix.length) ?? 0);
+    const { segmentKeys, readSegment } = await openSegments(database, name, valueSchema);
+    for (const segmentKey of segmentKeys) {
+      for (const [key, value] of await readSegment(segmentKey)) {
+        if (value === null) map.values.delete(key);
+        else map.values.set(key, value);
+      }
+      map.lastSegmentIndex = Number(segmentKey.slice(map.keyPrefix.length));
+    }
     const minimumSegmentCount = map.size / SEGMENT_ENTRY_COUNT;
     if (segmentKeys.length > minimumSegmentCount * 2 + SPARE_SEGMENT_COUNT)
       map.compact(segmentKeys);

@@ -1,4 +1,4 @@
-import type { TransferItem, TransferSession } from '@portside/core';
+import type { SessionItems, TransferItem, TransferSession } from '@portside/core';
 import { spacing } from '@portside/theme';
 import { FlashList } from '@shopify/flash-list';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -26,13 +26,11 @@ function createSection(title: string, items: readonly TransferItem[]): ListEntry
 }
 
 /** Failures come first, so that they are found among any number of items. */
-function createEntries({ kind }: TransferSession, items: readonly TransferItem[]): ListEntry[] {
+function createEntries({ kind }: TransferSession, items: SessionItems): ListEntry[] {
   const category = getSessionCategory(kind);
-  const filterItems = (state: TransferItem['state']) =>
-    items.filter((item) => item.state === state);
   return [
-    ...createSection(i18n.t(`history:sections.failed.${category}`), filterItems('failed')),
-    ...createSection(i18n.t(`history:sections.verified.${category}`), filterItems('verified')),
+    ...createSection(i18n.t(`history:sections.failed.${category}`), items.failed),
+    ...createSection(i18n.t(`history:sections.verified.${category}`), items.verified),
   ];
 }
 
@@ -48,8 +46,7 @@ function renderEntry({ item: entry }: { item: ListEntry }) {
 export function SessionItemList({ session }: { session: TransferSession }) {
   const { t } = useTranslation(['history', 'common']);
   const contentInsets = useContentInsets();
-  const state = useSessionItems(session);
-  const items = state.status === 'loaded' ? state.items : null;
+  const { items, isLoading, hasFailed, loadMore } = useSessionItems(session);
   const entries = useMemo(() => (items ? createEntries(session, items) : []), [session, items]);
 
   return (
@@ -58,26 +55,28 @@ export function SessionItemList({ session }: { session: TransferSession }) {
       keyExtractor={(entry) => (entry.type === 'row' ? `row/${entry.item.id}` : entry.title)}
       getItemType={(entry) => entry.type}
       renderItem={renderEntry}
+      onEndReached={items?.hasMore && !hasFailed ? loadMore : undefined}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentInsets}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <SessionSummaryCard session={session} />
-          {state.status === 'loading' && <Spinner label={t('items.loading')} />}
-          {state.status === 'failed' && (
+      ListHeaderComponent={<SessionSummaryCard session={session} />}
+      ListFooterComponentStyle={(isLoading || hasFailed) && styles.footer}
+      ListFooterComponent={
+        <>
+          {isLoading && <Spinner label={t('items.loading')} />}
+          {hasFailed && (
             <Banner
               icon={TriangleAlert}
               message={t('items.loadFailed')}
-              action={{ label: t('common:actions.tryAgain'), onPress: state.reload }}
+              action={{ label: t('common:actions.tryAgain'), onPress: loadMore }}
             />
           )}
-        </View>
+        </>
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.section },
+  footer: { paddingTop: spacing.section },
   heading: { paddingTop: spacing.section, paddingBottom: spacing.sm },
 });

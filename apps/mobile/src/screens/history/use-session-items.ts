@@ -1,29 +1,37 @@
-import type { TransferItem, TransferSession } from '@portside/core';
+import type { SessionItems, TransferSession } from '@portside/core';
 import { useEffect, useState } from 'react';
 import { useEngine, useServices } from '../../stores/contexts';
 
-export type SessionItems =
-  | { status: 'unfinished' | 'loading' }
-  | { status: 'failed'; reload: () => void }
-  | { status: 'loaded'; items: TransferItem[] };
+const FIRST_PAGE_SIZE = 200;
 
-/** Loads the items of `session` once it has ended. */
-export function useSessionItems({ id, endedAt }: TransferSession): SessionItems {
+interface LoadState {
+  status: 'loading' | 'loaded' | 'failed';
+  /** Kept while more are loading. */
+  items: SessionItems | null;
+}
+
+/** Loads the items of `session` once it has ended. `loadMore` doubles them, or retries a failure. */
+export function useSessionItems(session: TransferSession) {
   const { history } = useEngine();
   const { logError } = useServices();
-  const [state, setState] = useState<SessionItems>({ status: 'loading' });
-  const shouldLoad = endedAt !== null && state.status === 'loading';
+  const [{ status, items }, setState] = useState<LoadState>({ status: 'loading', items: null });
+  const isLoading = session.endedAt !== null && status === 'loading';
 
   useEffect(() => {
-    if (!shouldLoad) return;
-    history.loadItems(id).then(
-      (items) => setState({ status: 'loaded', items }),
+    if (!isLoading) return;
+    history.loadItems(session, items ? 2 * items.verified.length : FIRST_PAGE_SIZE).then(
+      (loadedItems) => setState({ status: 'loaded', items: loadedItems }),
       (error: unknown) => {
         logError(error);
-        setState({ status: 'failed', reload: () => setState({ status: 'loading' }) });
+        setState({ status: 'failed', items });
       },
     );
-  }, [history, id, logError, shouldLoad]);
+  }, [history, isLoading, items, logError, session]);
 
-  return endedAt === null ? { status: 'unfinished' } : state;
+  return {
+    items,
+    isLoading,
+    hasFailed: status === 'failed',
+    loadMore: () => setState({ status: 'loading', items }),
+  };
 }
