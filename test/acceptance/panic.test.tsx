@@ -93,7 +93,7 @@ describe('Panic Mode', () => {
     expect(phone.controls.library.listAssetIds()).toEqual([]);
   });
 
-  it('keeps a failed item that has become a favorite before its retry', async () => {
+  it('keeps a failed item that has become a favorite before its retry, and says why', async () => {
     const phone = await createTestPhone({ photoCount: 2 });
     phone.controls.sources.setFault('IMG_0002.JPG', 'error');
     await openPanicMode(phone);
@@ -107,6 +107,7 @@ describe('Panic Mode', () => {
     await pressButton('Copy and Delete');
     await findHeading('Backup complete');
     expect(phone.controls.library.listAssetIds()).toEqual(['IMG_0002.JPG']);
+    expect(screen.getByText(/Marked as a favorite: IMG_0002.JPG/)).toBeOnTheScreen();
   });
 
   it('cannot start without a drive or a computer', async () => {

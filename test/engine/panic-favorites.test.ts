@@ -14,8 +14,15 @@ async function backUpInBackground(app: TestEngine, request) {
   app.controls.lifecycle.setState('active');
 }
 
+function expectKeptFavorites(app: TestEngine, expectedIds: string[]) {
+  expect(app.listPhoneAssetIds()).toEqual(expectedIds);
+  expect(app.engine.backups.lastReport.getState().keptAssets).toMatchObject(
+    expectedIds.map((assetId) => ({ assetId, reason: 'favorite' })),
+  );
+}
+
 describe.each([
-  { outcome: 'is kept without the opt-in', options: {}, expectedIds: [FAVORITE_ID] },
+  { outcome: 'is reported as kept without the opt-in', options: {}, expectedIds: [FAVORITE_ID] },
   { outcome: 'is deleted with the opt-in', options: { includesFavorites: true }, expectedIds: [] },
 ])('an asset that became a favourite after Panic Mode began $outcome', (testCase) => {
   const { options, expectedIds } = testCase;
@@ -27,7 +34,7 @@ describe.each([
     markFavorite(app);
     release();
     await result;
-    expect(app.listPhoneAssetIds()).toEqual(expectedIds);
+    expectKeptFavorites(app, expectedIds);
   });
 
   it('by a retry', async () => {
@@ -37,7 +44,7 @@ describe.each([
     app.controls.sources.setFault(FAVORITE_ID, null);
     await app.restart(() => markFavorite(app));
     await app.engine.backups.retry(app.engine.history.store.getState().sessions[0]);
-    expect(app.listPhoneAssetIds()).toEqual(expectedIds);
+    expectKeptFavorites(app, expectedIds);
   });
 
   it('by a session that is resumed after a kill', async () => {
@@ -48,7 +55,7 @@ describe.each([
     markFavorite(app);
     await app.engine.backups.resumeInterrupted();
     await app.engine.backups.finishPendingDeletion();
-    expect(app.listPhoneAssetIds()).toEqual(expectedIds);
+    expectKeptFavorites(app, expectedIds);
   });
 
   it('by a waiting deletion', async () => {
@@ -56,7 +63,7 @@ describe.each([
     await backUpInBackground(app, request);
     markFavorite(app);
     await app.engine.backups.finishPendingDeletion();
-    expect(app.listPhoneAssetIds()).toEqual(expectedIds);
+    expectKeptFavorites(app, expectedIds);
   });
 });
 

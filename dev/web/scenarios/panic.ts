@@ -28,6 +28,20 @@ export const retryWarning: Scenario = {
   ],
 };
 
+export const favoriteKept: Scenario = {
+  library: { isPlain: true, photoCount: 3, videoByteSizes: [] },
+  steps: [
+    openSheet,
+    press(/^Free \d/),
+    ({ controls }) => {
+      const [assetId = ''] = controls.library.listAssetIds();
+      controls.library.editMetadata(assetId, { isFavorite: true });
+    },
+    press('Copy and Delete'),
+    scrollToText('Marked as a favorite'),
+  ],
+};
+
 export const noTarget: Scenario = { ...preview, drive: 'none' };
 
 export const toComputer: Scenario = {

@@ -8,7 +8,7 @@ import type { TargetHandle } from '../targets/target-handle';
 
 /** Why an asset that was due for deletion is still on the phone. */
 export type KeepReason =
-  'declined' | 'changed' | 'notVerified' | 'notDeletable' | 'burstIncomplete';
+  'declined' | 'favorite' | 'changed' | 'notVerified' | 'notDeletable' | 'burstIncomplete';
 
 export interface KeptAsset {
   assetId: string;
@@ -25,6 +25,7 @@ export interface DeletionScope {
   /** Every frame of each burst. Empty when limited access may be hiding frames. */
   framesByBurstId: ReadonlyMap<string, readonly AssetSummary[]>;
   isRequested(asset: AssetSummary): boolean;
+  isKeptAsFavorite(asset: AssetSummary): boolean;
 }
 
 export type DeletionResult =
@@ -68,7 +69,9 @@ function selectDeletableCopies(
   for (const copy of copies) {
     const asset = assets.get(copy.assetId);
     if (!asset || !scope.isRequested(asset)) continue;
-    const reason = findKeepReason(copy, asset, presentIds);
+    const reason = scope.isKeptAsFavorite(asset)
+      ? 'favorite'
+      : findKeepReason(copy, asset, presentIds);
     if (reason) kept.push(describeKeptAsset(copy, reason));
     else qualified.set(copy.assetId, { copy, burstId: asset.burstId });
   }

@@ -15,6 +15,7 @@ import {
   type KeptAsset,
 } from './delete-verified-assets';
 import { groupBurstFrames, splitIntoPrompts } from './deletion-batches';
+import { isKeptAsFavorite } from './deletion-policy';
 
 export interface DeletionReport {
   deletedAssetIds: string[];
@@ -111,6 +112,7 @@ export async function runDeletionPhase(run: BackupRun): Promise<void> {
     records,
     framesByBurstId: groupBurstFrames(hasFullAccess ? assets : []),
     isRequested: (asset) => run.isDeletionRequested(asset),
+    isKeptAsFavorite: (asset) => isKeptAsFavorite(asset, run.request),
   };
 
   const candidates = [...run.deletionCandidates.values()];

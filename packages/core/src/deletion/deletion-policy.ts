@@ -45,12 +45,17 @@ function isWithinLimit(asset: AssetSummary, limit: DeletionLimit): boolean {
 /** Whether the user's choices ask for `asset` to be deleted. Whether that is safe is decided apart. */
 export function isDeletionRequested(
   asset: AssetSummary,
-  { deletion, includesFavorites = false, deletionLimit }: DeletionTerms,
+  { deletion, deletionLimit }: DeletionTerms,
   settings: Settings,
   now: number,
 ): boolean {
   if (!isDeletionEnabled(deletion, settings)) return false;
-  if (deletion === 'always') return includesFavorites || !asset.isFavorite;
+  if (deletion === 'always') return true;
   if (deletionLimit && !isWithinLimit(asset, deletionLimit)) return false;
   return !isKeptOnPhone(asset, settings.keepOnPhone, now);
+}
+
+/** Panic Mode selected `asset`, but it is a favourite now and the request has no opt-in. */
+export function isKeptAsFavorite(asset: AssetSummary, terms: DeletionTerms): boolean {
+  return terms.deletion === 'always' && asset.isFavorite && !terms.includesFavorites;
 }
