@@ -106,3 +106,19 @@ describe('when the address changes', () => {
     expect(app.controls.network.getState().sentByteCount).toBe(0);
   });
 });
+
+describe('when the directory of the computer has a file named Media', () => {
+  it('stops with its own error code', async () => {
+    const { computer, send } = await startPairedEngine();
+    writeFileSync(computer.getPath('Media'), 'user file');
+    expect((await send()).session.errorCode).toBe('mediaDirectoryBlocked');
+  });
+
+  it('sends once that file is gone, without a reconnection', async () => {
+    const { computer, send } = await startPairedEngine();
+    writeFileSync(computer.getPath('Media'), 'user file');
+    await send();
+    rmSync(computer.getPath('Media'));
+    expect((await send()).session.state).toBe('completed');
+  });
+});

@@ -9,6 +9,7 @@ export const REFUSALS = {
   unknownRoute: { status: 404, code: 'protocolMismatch' },
   notDeclared: { status: 404, code: 'notFound' },
   offsetMismatch: { status: 409, code: 'interrupted' },
+  mediaDirectoryBlocked: { status: 409, code: 'mediaDirectoryBlocked' },
   pinExpired: { status: 410, code: 'pinExpired' },
   lengthRequired: { status: 411, code: 'protocolMismatch' },
   bodyTooLarge: { status: 413, code: 'protocolMismatch' },

@@ -47,6 +47,7 @@ export const confirmPairingRequestSchema = z.object({
 });
 export const confirmPairingResponseSchema = z.object({ sharedKey: tokenSchema });
 
+export const statusQuerySchema = z.object({ checkLayout: z.literal('true').optional() });
 export const statusResponseSchema = computerSchema.extend({
   /** Changes when the companion restarts or opens its directory again. */
   connectionId: tokenSchema,

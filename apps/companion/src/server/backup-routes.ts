@@ -7,6 +7,7 @@ import {
   findDuplicatesRequestSchema,
   RefusalError,
   ROUTES,
+  statusQuerySchema,
   verifyAssetsRequestSchema,
   type StatusResponse,
 } from '@portside/protocol';
@@ -34,8 +35,10 @@ export function addBackupRoutes(routes: FastifyInstance, scope: ServerScope): vo
     return {};
   });
 
-  routes.get(ROUTES.status, async (): Promise<StatusResponse> => {
+  routes.get(ROUTES.status, async (request): Promise<StatusResponse> => {
+    const { checkLayout } = statusQuerySchema.parse(request.query);
     const { connectionId, archive } = await storage.refreshConnection();
+    if (checkLayout) await archive.assertMediaDirectoryUsable();
     const { freeBytes, clusterBytes, maxFileBytes } = await storage.volume.getInfo();
     const capacity = { freeBytes, clusterBytes, maxFileBytes, writeBlocker: archive.writeBlocker };
     return { ...describeComputer(scope), connectionId, ...capacity };

@@ -7,6 +7,7 @@ const REASONS_BY_ERROR_CODE: Partial<Record<ErrorCode, RefusalReason>> = {
   diskFull: 'diskFull',
   readOnly: 'readOnly',
   fileTooLarge: 'fileTooLarge',
+  mediaDirectoryBlocked: 'mediaDirectoryBlocked',
   invalidPath: 'invalidRequest',
   verificationFailed: 'hashMismatch',
   notFound: 'storageUnavailable',

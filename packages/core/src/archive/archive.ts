@@ -9,7 +9,12 @@ import type { WorkContext } from '../support/work-context';
 import { ArchiveIo } from './archive-io';
 import { writeChecksums } from './checksums';
 import { createDriveId, readDriveId } from './identity';
-import { INDEX_DIRECTORY, MANIFEST_DIRECTORY, TEMPORARY_DIRECTORY } from './layout';
+import {
+  INDEX_DIRECTORY,
+  MANIFEST_DIRECTORY,
+  MEDIA_DIRECTORY,
+  TEMPORARY_DIRECTORY,
+} from './layout';
 import type { Manifest } from './manifest';
 import { archivePathSchema, hasSameFiles, type AssetEntry } from './manifest-entry';
 import { recoverTemporaryFiles } from './recovery';
@@ -62,6 +67,19 @@ export class Archive {
   assertWritable(): void {
     if (this.writeBlocker) {
       throw new PortsideError(this.writeBlocker, `volume is not writable: ${this.writeBlocker}`);
+    }
+  }
+
+  /** Rejects when a regular file has the name of `MEDIA_DIRECTORY`. Case is ignored, as by exFAT. */
+  async assertMediaDirectoryUsable(): Promise<void> {
+    const entries = (await this.io.volume.listDirectory('')).filter(
+      ({ name }) => name.toLowerCase() === MEDIA_DIRECTORY.toLowerCase(),
+    );
+    if (entries.length > 0 && entries.every((entry) => !entry.isDirectory)) {
+      throw new PortsideError(
+        'mediaDirectoryBlocked',
+        `${MEDIA_DIRECTORY} on drive ${this.driveId} is a regular file, expected a directory`,
+      );
     }
   }
 

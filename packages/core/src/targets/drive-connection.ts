@@ -1,5 +1,4 @@
 import { Archive } from '../archive/archive';
-import { MEDIA_DIRECTORY } from '../archive/layout';
 import type { IncomingFile } from '../archive/staged-file';
 import type {
   AssetCopyRequest,
@@ -73,7 +72,7 @@ export class DriveConnection implements BackupTarget {
 
   async beginSession(): Promise<void> {
     this.archive.assertWritable();
-    await this.assertMediaDirectoryUsable();
+    await this.archive.assertMediaDirectoryUsable();
     await this.synchronizeRecords();
   }
 
@@ -134,19 +133,6 @@ export class DriveConnection implements BackupTarget {
           this.volume.writeFile(source, path, { ...options, modifiedAt }),
         ),
     };
-  }
-
-  /** Case is ignored, as it is by exFAT. */
-  private async assertMediaDirectoryUsable(): Promise<void> {
-    const entries = (await this.volume.listDirectory('')).filter(
-      ({ name }) => name.toLowerCase() === MEDIA_DIRECTORY.toLowerCase(),
-    );
-    if (entries.length > 0 && entries.every((entry) => !entry.isDirectory)) {
-      throw new PortsideError(
-        'mediaDirectoryBlocked',
-        `${MEDIA_DIRECTORY} on drive ${this.driveId} is a regular file, expected a directory`,
-      );
-    }
   }
 
   private async rebuildStaleRecords(): Promise<void> {

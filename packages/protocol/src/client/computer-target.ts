@@ -58,7 +58,8 @@ export async function connectComputerTarget(
     },
 
     async beginSession() {
-      const { writeBlocker } = await fetchStatus();
+      const path = `${ROUTES.status}?checkLayout=true`;
+      const { writeBlocker } = await queryIndex(path, undefined, statusResponseSchema);
       if (writeBlocker) {
         throw new PortsideError(writeBlocker, `computer is not writable: ${writeBlocker}`);
       }
