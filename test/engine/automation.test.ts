@@ -151,6 +151,19 @@ describe('auto-backup', () => {
       expect(start).toHaveBeenCalledOnce();
     });
 
+    it('waits until a summary that offers a waiting deletion is dismissed', async () => {
+      const { app, start, endSession } = await startBusyEngine();
+      app.engine.backups.pendingDeletion.add(
+        { kind: 'panic', targetId: 'computer', assetIds: null, deletion: 'always' },
+        [{ assetId: 'IMG_0001.JPG', resources: [] }],
+      );
+      await endSession();
+      expect(start).not.toHaveBeenCalled();
+      app.engine.sessions.dismissSummary();
+      await vi.advanceTimersByTimeAsync(AUTO_BACKUP_DEBOUNCE_MS);
+      expect(start).toHaveBeenCalledOnce();
+    });
+
     it('starts on the return to the app when that session ended in the background', async () => {
       const { app, start, endSession } = await startBusyEngine();
       app.controls.lifecycle.setState('background');

@@ -1,14 +1,15 @@
 import type { Unsubscribe } from '../devices/io';
 import type { Engine } from '../engine/engine';
 import { hasPhotoAccess } from '../library/library-scanner';
-import type { SessionProgress } from '../session/session-run';
 
 export const AUTO_BACKUP_DEBOUNCE_MS = 3000;
 
-/** True when the summary may have a next step for the user: Retry, or emptying Recently Deleted. */
-function needsAttention(progress: SessionProgress | null): boolean {
-  if (!progress) return false;
-  return progress.session.state !== 'completed' || progress.session.itemsDeleted > 0;
+/** True when the summary may have a next step: Retry, a waiting deletion, or Recently Deleted. */
+function needsAttention({ sessions, backups }: Engine): boolean {
+  const session = sessions.store.getState().progress?.session;
+  if (!session) return false;
+  const { pending } = backups.pendingDeletion.store.getState();
+  return session.state !== 'completed' || session.itemsDeleted > 0 || pending !== null;
 }
 
 /**
@@ -50,7 +51,7 @@ export function watchForAutoBackup(engine: Engine): Unsubscribe {
   }
 
   function scheduleWaitingBackup(): void {
-    if (isDriveWaiting && !needsAttention(sessions.store.getState().progress)) restartDebounce();
+    if (isDriveWaiting && !needsAttention(engine)) restartDebounce();
   }
 
   const subscriptions = [
