@@ -4,6 +4,7 @@ import type { SessionTask } from '../session/session-job';
 import { splitIntoChunks } from '../support/collections';
 import { filterSliced, forEachSliced, sortSliced } from '../support/scheduling';
 import { requireTarget } from '../targets/target-handle';
+import { listMediaTypes } from './backup-request';
 import type { BackupRun } from './backup-run';
 import { planFullBackupFiles } from './full-backup-files';
 import { planBackup } from './plan-backup';
@@ -17,17 +18,15 @@ async function listRequestedAssets({
   parts,
   request,
 }: BackupRun): Promise<readonly AssetSummary[]> {
-  const scope = parts.settings.store.getState().fullBackupScope;
-  if (request.kind === 'full' && !scope.photos && !scope.videos) return [];
+  const mediaTypes = listMediaTypes(request.kind, parts.settings.store.getState().fullBackupScope);
+  if (mediaTypes.length === 0) return [];
   const assets = await parts.library.listAssets();
   if (request.assetIds) {
     const assetIds = new Set(request.assetIds);
     return filterSliced(assets, (asset) => assetIds.has(asset.assetId));
   }
   if (request.kind !== 'full') return assets;
-  return filterSliced(assets, (asset) =>
-    asset.mediaType === 'video' ? scope.videos : scope.photos,
-  );
+  return filterSliced(assets, (asset) => mediaTypes.includes(asset.mediaType));
 }
 
 /** Counts what is skipped, and returns the rest. */

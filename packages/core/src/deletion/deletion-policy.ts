@@ -1,5 +1,6 @@
+import { listMediaTypes } from '../backup/backup-request';
 import type { DeletionLimit, DeletionTerms } from '../model/deletion-terms';
-import type { AssetSummary, MediaType } from '../model/media';
+import type { AssetSummary } from '../model/media';
 import type { BackupKind } from '../model/records';
 import type { Settings } from '../model/settings';
 
@@ -17,10 +18,7 @@ export function createDeletionLimit(
   { keepOnPhone, fullBackupScope }: Settings,
   requestedAt: number,
 ): DeletionLimit {
-  const mediaTypes: MediaType[] = [];
-  if (kind !== 'full' || fullBackupScope.photos) mediaTypes.push('photo');
-  if (kind !== 'full' || fullBackupScope.videos) mediaTypes.push('video');
-  return { requestedAt, keepOnPhone, mediaTypes };
+  return { requestedAt, keepOnPhone, mediaTypes: listMediaTypes(kind, fullBackupScope) };
 }
 
 function isKeptOnPhone(
