@@ -1,6 +1,6 @@
 import { rmSync, writeFileSync } from 'node:fs';
 import { checkDrive, dismissDamage, listDamagedFiles, repairDamage } from '@portside/core';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import {
   getNotBackedUpCount,
   restoreDrive,
@@ -56,6 +56,13 @@ describe('Check Drive', () => {
     await dismissDamage(app.engine, app.getDriveId());
     expect(await listDamage(app)).toEqual([]);
     expect(await getNotBackedUpCount(app)).toBe(2);
+  });
+
+  it('does not list a file as damaged when the app itself fails to read it', async () => {
+    const app = await startBackedUpPhone(createPhotoFiles(1));
+    vi.spyOn(app.getVolume(), 'hashFile').mockRejectedValue(new RangeError('out of memory'));
+    const { session } = await checkDrive(app.engine, app.getDriveId());
+    expect([session.state, await listDamage(app)]).toEqual(['failed', []]);
   });
 
   it('counts found damage as a failed session in the health inputs', async () => {

@@ -13,6 +13,9 @@ const ERROR_CODES_BY_ERRNO: Record<string, ErrorCode> = {
   EACCES: 'permissionDenied',
   EPERM: 'permissionDenied',
   EFBIG: 'fileTooLarge',
+  ENOMEM: 'unknown',
+  EMFILE: 'unknown',
+  ENFILE: 'unknown',
 };
 
 /** Returns the errno name of an error from `node:fs`, such as `ENOENT`. */
@@ -20,9 +23,12 @@ export function getSystemErrorCode(error: unknown): string {
   return typeof error === 'object' && error !== null && 'code' in error ? String(error.code) : '';
 }
 
+/** `ioError` makes a copy count as damaged, so a failure of this process is `unknown` instead. */
 export function toPortsideError(error: unknown): PortsideError {
   if (error instanceof PortsideError) return error;
-  const code = ERROR_CODES_BY_ERRNO[getSystemErrorCode(error)] ?? 'ioError';
+  const isSystemError = typeof error === 'object' && error !== null && 'syscall' in error;
+  const code =
+    ERROR_CODES_BY_ERRNO[getSystemErrorCode(error)] ?? (isSystemError ? 'ioError' : 'unknown');
   return new PortsideError(code, String(error), { cause: error });
 }
 

@@ -86,5 +86,8 @@ function loadLibSystem(): LibSystem {
 /** Returns an error whose `code` is the errno name, like those of `node:fs`. */
 function createSystemError(systemCall: string, errno: number, filePath: string): Error {
   const code = getSystemErrorName(-errno);
-  return Object.assign(new Error(`${code}: ${systemCall} failed for '${filePath}'`), { code });
+  return Object.assign(new Error(`${code}: ${systemCall} failed for '${filePath}'`), {
+    code,
+    syscall: systemCall,
+  });
 }

@@ -36,6 +36,8 @@ export class DriveReader {
     const { sha256 } = await this.hashFile(path, context, weight).catch(async (cause: unknown) => {
       // An unplugged drive can fail with any code, and says nothing about the file.
       if (context.signal.aborted || !(await connection.isConnected())) throw cause;
+      // Nor does a failure of the app itself.
+      if (getErrorCode(cause) === 'unknown') throw cause;
       const state = getErrorCode(cause) === 'notFound' ? 'missing' : 'corrupted';
       throw this.recordDamage(path, state, cause);
     });
