@@ -7,5 +7,5 @@ export {
   type ByteSource,
 } from './streams/byte-reader';
 export { createDigester } from './streams/digester';
-export { runStreamTask } from './workers/worker-pool';
+export { loadWorkerCode, runStreamTask } from './workers/worker-pool';
 export { writeStream } from './write-stream';

@@ -21,6 +21,15 @@ interface UploadRequest {
   body: Readable;
 }
 
+/** Resolves to `fallback` when `operation` takes longer than `MAX_HOLD_MS`. It is not stopped. */
+function limitHold<Result>(operation: Promise<Result>, fallback: Result): Promise<Result> {
+  let timer: NodeJS.Timeout | undefined;
+  const timeout = new Promise<Result>((resolve) => {
+    timer = setTimeout(() => resolve(fallback), MAX_HOLD_MS);
+  });
+  return Promise.race([operation, timeout]).finally(() => clearTimeout(timer));
+}
+
 export type Receiver = ReturnType<typeof createReceiver>;
 
 /** Takes assets from declaration to storage. A forgotten declaration is simply made again. */
@@ -56,14 +65,10 @@ export function createReceiver(scope: ReceiverScope) {
   }
 
   /** Answers within `MAX_HOLD_MS`. A longer evaluation goes on, and a later call gets its result. */
-  async function waitForStatus(declaration: Declaration): Promise<AssetStatus> {
+  function waitForStatus(declaration: Declaration): Promise<AssetStatus> {
     declaration.evaluation ??= runEvaluation(declaration);
     const { declarationId, evaluation } = declaration;
-    let timer: NodeJS.Timeout | undefined;
-    const timeout = new Promise<AssetStatus>((resolve) => {
-      timer = setTimeout(() => resolve({ declarationId, state: 'checking' }), MAX_HOLD_MS);
-    });
-    return Promise.race([evaluation, timeout]).finally(() => clearTimeout(timer));
+    return limitHold(evaluation, { declarationId, state: 'checking' });
   }
 
   function isEvaluating(assetKey: string): boolean {
@@ -90,7 +95,9 @@ export function createReceiver(scope: ReceiverScope) {
     /** Declares the assets that need an upload. The others get null, and are not declared. */
     async declareBatch(phone: PhoneSummary, assets: DeclareAssetRequest[]) {
       const results = await Promise.allSettled(
-        assets.map((asset) => declareIfIncomplete(createDeclaration(phone, asset))),
+        assets.map((asset) =>
+          limitHold(declareIfIncomplete(createDeclaration(phone, asset)), null),
+        ),
       );
       // Declaring a failed asset by itself reports its error.
       return results.map((result) => (result.status === 'fulfilled' ? result.value : null));

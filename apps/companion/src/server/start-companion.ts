@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { hostname } from 'node:os';
 import { join, sep } from 'node:path';
 import { PortsideError, type DiscoveredService, type DriveVolume } from '@portside/core';
-import { createNodeVolume } from '@portside/node-volume';
+import { createNodeVolume, loadWorkerCode } from '@portside/node-volume';
 import type { CompanionState, ReceivedFile } from '../state';
 import { createActivity } from './activity';
 import { assertPortAvailable, listAddresses } from './addresses';
@@ -82,6 +82,7 @@ export async function startCompanion(options: CompanionOptions): Promise<Compani
   // Opening the archive would remove the temporary files of a companion that is already running.
   await assertPortAvailable(host, options.port);
   await createDirectories(options);
+  await loadWorkerCode();
 
   const volume = createVolume({ rootDirectory: backupDirectory });
   const identity = await loadIdentity(configurationDirectory);

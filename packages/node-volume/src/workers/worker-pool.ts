@@ -1,4 +1,4 @@
-import type { FileDigest, StreamOptions } from '@portside/core';
+import { getOrLoad, type FileDigest, type StreamOptions } from '@portside/core';
 import { assertNotAborted } from '../errors';
 import { executeStreamTask, type StreamTask } from '../streams/stream-task';
 import { compileWorker } from './compile-worker.cjs';
@@ -8,7 +8,12 @@ import { StreamWorker } from './stream-worker';
 const MAX_WORKER_COUNT = 2;
 
 const workers = new Set<StreamWorker>();
-let workerCode: Promise<string> | undefined;
+const codeCache = new Map<'code', Promise<string>>();
+
+/** Compiles the threads' code once. A server calls it at its start, so that it fails there. */
+export function loadWorkerCode(): Promise<string> {
+  return getOrLoad(codeCache, 'code', compileWorker);
+}
 
 /** Returns the least busy worker. It starts another when all are busy. */
 function selectWorker(code: string): StreamWorker {
@@ -27,7 +32,7 @@ export async function runStreamTask(
   options: StreamOptions = {},
 ): Promise<FileDigest> {
   if ('source' in task && 'read' in task.source) return executeStreamTask(task, options);
-  const code = await (workerCode ??= compileWorker());
+  const code = await loadWorkerCode();
   assertNotAborted(options.signal);
   const digest = await selectWorker(code).runTask(task, options);
   options.onProgress?.(digest.byteSize);

@@ -91,3 +91,21 @@ it('is not asked again for bytes that the computer is still reading back', async
   await storing;
   expect(states).toEqual(['checking']);
 });
+
+it('gets an answer while the computer’s disk does not respond', async () => {
+  let isStalled = false;
+  let endStall;
+  const stall = new Promise((resolve) => (endStall = resolve));
+  function createVolume(options) {
+    const volume = createNodeVolume(options);
+    return {
+      ...volume,
+      getInfo: () => (isStalled ? stall.then(volume.getInfo) : volume.getInfo()),
+    };
+  }
+  const { declareAll } = await startDeclarer({ createVolume });
+  isStalled = true;
+  const states = await declareAll([createAsset('a')]);
+  endStall();
+  expect(states).toEqual(['checking']);
+});
