@@ -14,7 +14,6 @@ export type SourceFault = 'error' | 'truncate' | 'stall';
 
 export type ResourceSource = Extract<FileSource, { kind: 'resource' }>;
 
-/** A reader starts at `offset`. A file is the caller's to open there. */
 export type OpenPhoneSource = (
   source: FileSource,
   signal: AbortSignal | undefined,
@@ -36,8 +35,8 @@ export function createFakeSources(
     const filePath = isResource ? locateResource(source) : join(documentsDirectory, source.path);
     const fault = faults.get(isResource ? source.resourceId : source.path);
     openCount += 1;
-    if (!fault) return { filePath };
-    const { read, close } = openReader({ filePath }, offset);
+    if (!fault) return { filePath, offset };
+    const { read, close } = openReader({ filePath, offset });
     return { read: injectFault(read, fault, signal), close };
   };
 

@@ -34,6 +34,7 @@ function createFakeDrive(name: string, drive: Partial<DriveSettings>): VolumeImp
 export const VOLUME_IMPLEMENTATIONS = [
   nodeVolume,
   createFakeDrive('fake drive', {}),
+  createFakeDrive('fake drive without limits', { totalBytes: null }),
   createFakeDrive('throttled, case-insensitive fake drive', {
     bytesPerSecond: 1e9,
     latencyMs: 1,

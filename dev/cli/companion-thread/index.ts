@@ -1,5 +1,6 @@
 import type { Companion, CompanionOptions } from '@portside/companion';
 import { createBirpc } from 'birpc';
+import { printDiagnostic } from '../output';
 import { createThread } from './create-thread.cjs';
 import type { ThreadFunctions } from './thread-main';
 
@@ -19,6 +20,11 @@ export async function withCompanionThread(
       timeout: NO_TIMEOUT,
     },
   );
+  // A session then ends as it does when a computer goes away.
+  thread.on('error', (error) => {
+    printDiagnostic('error', error);
+    companion.$close();
+  });
   try {
     const port = await companion.start(options);
     await operation({ port, getState: companion.getState }).finally(companion.stop);

@@ -45,6 +45,13 @@ describe('fake drive', () => {
     await expect(writeBytes('a', 10)).rejects.toMatchObject({ code });
   });
 
+  it('fails a copy on a worker thread when it is removed', async () => {
+    const { controls, writeBytes } = await openDrive({ totalBytes: null });
+    const writing = writeBytes('a', 20e6);
+    setImmediate(controls.drive.remove);
+    await expect(writing).rejects.toMatchObject({ code: 'ioError' });
+  });
+
   it('treats names that differ in case as one when it is case-insensitive', async () => {
     const { writeBytes } = await openDrive({ isCaseSensitive: false });
     await writeBytes('a.jpg', 1);

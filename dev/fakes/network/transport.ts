@@ -55,7 +55,7 @@ export function createFakeTransport(openSource: OpenPhoneSource) {
       ? { reader: openTextReader(content), byteCount: Buffer.byteLength(content) }
       : {
           ...content,
-          reader: openReader(openSource(content.source, signal, content.offset), content.offset),
+          reader: openReader(openSource(content.source, signal, content.offset)),
         };
     try {
       if (signal.aborted) throw new Error('request is aborted');

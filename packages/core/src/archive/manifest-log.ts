@@ -73,18 +73,20 @@ export class ManifestLog {
     await forEachSliced(entries, (entry) => entriesByLine.set(JSON.stringify(entry), entry));
     const writtenEntries = new Set<Entry>();
     for (const { path } of await this.listLogFiles()) {
-      const range = this.writtenRanges.get(path);
-      if (
-        !range ||
-        !entries.some(({ writtenAt }) => writtenAt >= range.min && writtenAt <= range.max)
-      )
-        continue;
+      if (!this.mayHoldAny(path, entries)) continue;
       await forEachSliced(await this.readLines(path), (line) => {
         const entry = entriesByLine.get(line);
         if (entry && parseLine(line)) writtenEntries.add(entry);
       });
     }
     return [...writtenEntries];
+  }
+
+  /** False for a file of an earlier connection. */
+  private mayHoldAny(path: string, entries: readonly ManifestEntry[]): boolean {
+    const range = this.writtenRanges.get(path);
+    if (!range) return false;
+    return entries.some(({ writtenAt }) => writtenAt >= range.min && writtenAt <= range.max);
   }
 
   private extendWrittenRange(path: string, entries: readonly ManifestEntry[]): void {

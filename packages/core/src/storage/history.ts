@@ -58,6 +58,7 @@ export class History {
     this.store.setState({ sessions: this.listSessions() });
   }
 
+  /** Each item is set once and never deleted: `loadItems` reads the changes as a list. */
   createItemLog(sessionId: string): PersistentMap<TransferItem> {
     return PersistentMap.create(this.database, getItemsName(sessionId));
   }

@@ -11,7 +11,7 @@ export interface ByteReader {
 }
 
 /** A file is streamed on a worker thread, and a reader on the caller's thread. */
-export type ByteSource = { filePath: string } | ByteReader;
+export type ByteSource = { filePath: string; offset?: number } | ByteReader;
 
 function toSourceError(error: unknown): PortsideError {
   const code = getSystemErrorCode(error) === 'ENOENT' ? 'sourceMissing' : 'sourceUnreadable';
@@ -47,10 +47,10 @@ function openFileReader(filePath: string, offset: number): ByteReader {
   };
 }
 
-/** A file fails with `sourceMissing` or `sourceUnreadable`. `offset` applies to a file only. */
-export function openReader(source: ByteSource, offset = 0): ByteReader {
+/** A file fails with `sourceMissing` or `sourceUnreadable`. */
+export function openReader(source: ByteSource): ByteReader {
   try {
-    return 'filePath' in source ? openFileReader(source.filePath, offset) : source;
+    return 'filePath' in source ? openFileReader(source.filePath, source.offset ?? 0) : source;
   } catch (error) {
     throw toSourceError(error);
   }
