@@ -3,7 +3,7 @@ import type { DirectoryEntry, DriveVolume } from '../devices/drive-volume';
 import { getErrorCode, PortsideError } from '../model/errors';
 import { hasSameMetadata, sortResources, type FileDigest, type ResourceType } from '../model/media';
 import { createBatcher } from '../support/batcher';
-import { getDirectoryPath } from '../support/paths';
+import { getDirectoryPath, getPathKey } from '../support/paths';
 import { forEachSliced } from '../support/scheduling';
 import type { WorkContext } from '../support/work-context';
 import { ArchiveIo } from './archive-io';
@@ -73,7 +73,7 @@ export class Archive {
   /** Rejects when a regular file has the name of `MEDIA_DIRECTORY`. Case is ignored, as by exFAT. */
   async assertMediaDirectoryUsable(): Promise<void> {
     const entries = (await this.io.volume.listDirectory('')).filter(
-      ({ name }) => name.toLowerCase() === MEDIA_DIRECTORY.toLowerCase(),
+      ({ name }) => getPathKey(name) === getPathKey(MEDIA_DIRECTORY),
     );
     if (entries.length > 0 && entries.every((entry) => !entry.isDirectory)) {
       throw new PortsideError(
