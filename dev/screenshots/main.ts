@@ -2,14 +2,10 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Command, InvalidArgumentError, Option } from 'commander';
-import { chromium } from 'playwright-core';
 import { PHONE_SIZE_NAMES, type PhoneSizeName } from '../web/phone-sizes';
 import { loadScenarios } from '../web/scenario-kit/load-scenarios';
-import { buildClient, serveBuiltClient } from '../web/server/client-handlers';
-import { createSimulator } from '../web/server/simulator';
-import { startWebServer } from '../web/server/web-server';
+import { startBuiltPreview } from './built-preview';
 import { captureScenario, type ColorScheme } from './capture-scenario';
-import { getChromiumOptions } from './chromium';
 
 const COLOR_SCHEMES: ColorScheme[] = ['light', 'dark'];
 
@@ -38,26 +34,13 @@ async function captureScenarios(options: Options, temporaryDirectory: string): P
   const matches = await Promise.all((options.filter ?? ['']).map(findScenarios));
   const scenarios = new Map(matches.flat());
 
-  const clientDirectory = path.join(temporaryDirectory, 'client');
-  await buildClient(clientDirectory, { mode: 'development', textScale: options.textScale });
-  const simulator = createSimulator();
-  const browser = await chromium.launch(getChromiumOptions());
-  const server = await startWebServer({
-    port: 0,
-    simulator,
-    directories: { stateDirectory: temporaryDirectory },
-    createClientHandler: serveBuiltClient(clientDirectory),
+  const { close, ...preview } = await startBuiltPreview(temporaryDirectory, {
+    mode: 'development',
+    textScale: options.textScale,
   });
   const schemes = options.scheme ? [options.scheme] : COLOR_SCHEMES;
   const sizeNames = options.size ? [options.size] : PHONE_SIZE_NAMES;
-  const captureOptions = {
-    ...options,
-    browser,
-    simulator,
-    serverUrl: server.url,
-    schemes,
-    sizeNames,
-  };
+  const captureOptions = { ...options, ...preview, schemes, sizeNames };
 
   let failedCount = 0;
   try {
@@ -79,7 +62,7 @@ async function captureScenarios(options: Options, temporaryDirectory: string): P
       if (problems.length > 0) failedCount++;
     }
   } finally {
-    await Promise.all([browser.close(), server.close()]);
+    await close();
   }
   console.log(
     `${scenarios.size - failedCount} of ${scenarios.size} passed. Images are in ${options.outputDirectory}`,
