@@ -15,6 +15,18 @@ async function openPanicMode(phone) {
   await screen.findByText('Largest first');
 }
 
+/** Of two photos, `IMG_0002.JPG` fails once, and can be read afterwards. */
+async function runPanicWithFailedItem() {
+  const phone = await createTestPhone({ photoCount: 2 });
+  phone.controls.sources.setFault('IMG_0002.JPG', 'error');
+  await openPanicMode(phone);
+  await pressButton('Free 200 KB');
+  await pressButton('Copy and Delete');
+  await findHeading('Backup incomplete');
+  phone.controls.sources.setFault('IMG_0002.JPG', null);
+  return phone;
+}
+
 describe('Panic Mode', () => {
   it('check 6: offloads and deletes the 800 MB and 500 MB videos for a 1 GB target', async () => {
     const phone = await createTestPhone();
@@ -62,13 +74,7 @@ describe('Panic Mode', () => {
   });
 
   it('warns again before it retries a failed item, and deletes only after that', async () => {
-    const phone = await createTestPhone({ photoCount: 2 });
-    phone.controls.sources.setFault('IMG_0002.JPG', 'error');
-    await openPanicMode(phone);
-    await pressButton('Free 200 KB');
-    await pressButton('Copy and Delete');
-    await findHeading('Backup incomplete');
-    phone.controls.sources.setFault('IMG_0002.JPG', null);
+    const phone = await runPanicWithFailedItem();
 
     await pressButton('Retry');
     await findHeading('Delete 1 item from this iPhone?');
@@ -94,13 +100,7 @@ describe('Panic Mode', () => {
   });
 
   it('keeps a failed item that has become a favorite before its retry, and says why', async () => {
-    const phone = await createTestPhone({ photoCount: 2 });
-    phone.controls.sources.setFault('IMG_0002.JPG', 'error');
-    await openPanicMode(phone);
-    await pressButton('Free 200 KB');
-    await pressButton('Copy and Delete');
-    await findHeading('Backup incomplete');
-    phone.controls.sources.setFault('IMG_0002.JPG', null);
+    const phone = await runPanicWithFailedItem();
     phone.controls.library.editMetadata('IMG_0002.JPG', { isFavorite: true });
 
     await pressButton('Retry');
