@@ -1,3 +1,5 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { createFakeLifecycle } from '../../fakes/device-state';
 import {
   backUpLibrary,
@@ -120,6 +122,11 @@ export const pausedBackground: Scenario = {
 export const stopped: Scenario = {
   setUp: ({ services }) => failListing(services),
   steps: [offload, waitForText('Backup stopped')],
+};
+
+export const mediaBlocked: Scenario = {
+  setUp: ({ driveDirectory }) => writeFileSync(join(driveDirectory, 'Media'), ''),
+  steps: [offload, waitForText('A file named')],
 };
 
 export const confirmCancel = interruptCopy(press('Cancel'), 'Cancel this transfer?');
